@@ -1,0 +1,39 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+/** Screens, components and adapters run once per phone platform. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/__tests__/**/*.test.tsx',
+      '<rootDir>/__tests__/services/*.test.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpPlatform.tsx'],
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/(server|services)/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

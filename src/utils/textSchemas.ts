@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../constants/limits';
+import { formatNumber } from './formatNumber';
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .max(MAX_NAME_LENGTH, `A name can have up to ${MAX_NAME_LENGTH} characters`);
+
+export const notesSchema = z
+  .string()
+  .max(
+    MAX_NOTES_LENGTH,
+    `Notes can have up to ${formatNumber(MAX_NOTES_LENGTH)} characters`,
+  );
