@@ -3,4 +3,4 @@
  * seeds the built-in exercises only when its stored checksum differs.
  */
 export const CATALOG_CHECKSUM =
-  'd2354316f8817e51981276a28dd9d2e4dfc7261364a1e3b3567539ada89096c2';
+  '2d0a3840eb2734e010d6174a66ef44214c063b645506cb05310269bece36b2fa';
