@@ -1,0 +1,5 @@
+import type { Files } from '../../src/services/files';
+
+export function createFakeFiles(): Files {
+  return { pickFile: async () => null };
+}

@@ -1,0 +1,30 @@
+import Toast from 'react-native-toast-message';
+import { getUserMessage, UserFacingError } from '../utils/UserFacingError';
+
+const NOTICE_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
+
+export interface ToastAction {
+  label: string;
+  onPress: () => unknown;
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+  Toast.show({
+    type: 'success',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? LONG_DURATION_MS : NOTICE_DURATION_MS,
+  });
+}
+
+export function showErrorToast(error: unknown): void {
+  if (!(error instanceof UserFacingError)) {
+    console.error(error);
+  }
+  Toast.show({
+    type: 'error',
+    text1: getUserMessage(error),
+    visibilityTime: LONG_DURATION_MS,
+  });
+}

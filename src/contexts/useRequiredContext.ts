@@ -1,0 +1,13 @@
+import { useContext, type Context } from 'react';
+
+/** Reads a context that has no default value. */
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`${contextName} has no provider`);
+  }
+  return value;
+}

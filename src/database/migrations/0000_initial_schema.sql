@@ -1,0 +1,109 @@
+CREATE TABLE `exercise_preferences` (
+	`exercise_id` text PRIMARY KEY NOT NULL,
+	`is_favorite` integer DEFAULT false NOT NULL,
+	`is_excluded` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `exercises` (
+	`id` text PRIMARY KEY NOT NULL,
+	`slug` text,
+	`name` text NOT NULL,
+	`aliases` text NOT NULL,
+	`type` text NOT NULL,
+	`body_parts` text NOT NULL,
+	`secondary_body_parts` text NOT NULL,
+	`equipment` text NOT NULL,
+	`discipline` text,
+	`difficulty_level` text NOT NULL,
+	`movement_pattern` text,
+	`body_position` text NOT NULL,
+	`generator_styles` text NOT NULL,
+	`target_metrics` text NOT NULL,
+	`default_target` text NOT NULL,
+	`is_compound` integer NOT NULL,
+	`is_per_side` integer NOT NULL,
+	`is_high_impact` integer NOT NULL,
+	`is_assisted` integer NOT NULL,
+	`is_built_in` integer NOT NULL,
+	`instructions` text NOT NULL,
+	`notes` text,
+	`illustration_slug` text,
+	`photo_file_name` text,
+	`created_at` integer NOT NULL,
+	`deleted_at` integer
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `exercises_slug_unique` ON `exercises` (`slug`);--> statement-breakpoint
+CREATE TABLE `seeded_catalog` (
+	`checksum` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`workout_id` text,
+	`workout_name` text NOT NULL,
+	`state` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`ended_at` integer NOT NULL,
+	`local_date` text NOT NULL,
+	`active_duration_sec` integer NOT NULL,
+	`notes` text,
+	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_by_date` ON `sessions` (`state`,`local_date`,`started_at`);--> statement-breakpoint
+CREATE INDEX `sessions_by_workout` ON `sessions` (`workout_id`);--> statement-breakpoint
+CREATE TABLE `set_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`exercise_id` text NOT NULL,
+	`set_index` integer NOT NULL,
+	`sequence_index` integer NOT NULL,
+	`reps` integer,
+	`weight` real,
+	`time_sec` integer,
+	`distance` real,
+	`completed_at` integer NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `set_logs_by_session` ON `set_logs` (`session_id`,`sequence_index`);--> statement-breakpoint
+CREATE INDEX `set_logs_by_exercise` ON `set_logs` (`exercise_id`,`completed_at`);--> statement-breakpoint
+CREATE TABLE `block_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`block_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`exercise_id` text NOT NULL,
+	`sets` text NOT NULL,
+	FOREIGN KEY (`block_id`) REFERENCES `blocks`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `block_items_by_block` ON `block_items` (`block_id`,`position`);--> statement-breakpoint
+CREATE INDEX `block_items_by_exercise` ON `block_items` (`exercise_id`);--> statement-breakpoint
+CREATE TABLE `blocks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`workout_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`kind` text NOT NULL,
+	`phase` text NOT NULL,
+	`rounds` integer NOT NULL,
+	`rest_after_block_sec` integer NOT NULL,
+	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `blocks_by_workout` ON `blocks` (`workout_id`,`position`);--> statement-breakpoint
+CREATE TABLE `workouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`normalized_name` text NOT NULL,
+	`color` text NOT NULL,
+	`is_generated` integer NOT NULL,
+	`generator_params` text,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `workouts_by_creation` ON `workouts` (`created_at`,`id`);

@@ -1,0 +1,39 @@
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import {
+  useDatabaseWrite,
+  type BoundWrite,
+} from '../../hooks/useDatabaseWrite';
+import type { ExercisePreference } from '../models/exercise';
+import {
+  listExercisePreferences,
+  updateExercisePreference,
+} from '../repositories/exerciseRepository';
+
+interface ExercisePreferenceIds {
+  favoriteIds: ReadonlySet<string>;
+  excludedIds: ReadonlySet<string>;
+}
+
+function toExerciseIds(preferences: ExercisePreference[]): Set<string> {
+  return new Set(preferences.map(preference => preference.exerciseId));
+}
+
+export function useExercisePreferences(): ExercisePreferenceIds | undefined {
+  return useDatabaseQuery({
+    key: ['exercisePreferences'],
+    entities: ['exercisePreferences'],
+    read: async database => {
+      const rows = await listExercisePreferences(database);
+      return {
+        favoriteIds: toExerciseIds(rows.filter(row => row.isFavorite)),
+        excludedIds: toExerciseIds(rows.filter(row => row.isExcluded)),
+      };
+    },
+  });
+}
+
+export function useUpdateExercisePreference(): BoundWrite<
+  typeof updateExercisePreference
+> {
+  return useDatabaseWrite(['exercisePreferences'], updateExercisePreference);
+}

@@ -1,0 +1,65 @@
+import { inArray } from 'drizzle-orm';
+import type { Queryable } from '../../database/database';
+import {
+  exercisePreferences,
+  exercises,
+} from '../../database/schema/exercises';
+import type {
+  Exercise,
+  ExercisePreference,
+  ExerciseSummary,
+} from '../models/exercise';
+
+/** Selects an ExerciseSummary, also in the joins of other repositories. */
+export const EXERCISE_SUMMARY_COLUMNS = {
+  id: exercises.id,
+  name: exercises.name,
+  type: exercises.type,
+  illustrationSlug: exercises.illustrationSlug,
+  photoFileName: exercises.photoFileName,
+};
+
+/** Includes deleted exercises. */
+export async function listExercises(database: Queryable): Promise<Exercise[]> {
+  return database.select().from(exercises);
+}
+
+export async function listExerciseSummaries(
+  database: Queryable,
+  exerciseIds: string[],
+): Promise<ExerciseSummary[]> {
+  return database
+    .select(EXERCISE_SUMMARY_COLUMNS)
+    .from(exercises)
+    .where(inArray(exercises.id, exerciseIds));
+}
+
+export async function saveExercise(
+  transaction: Queryable,
+  exercise: Exercise,
+): Promise<void> {
+  await transaction
+    .insert(exercises)
+    .values(exercise)
+    .onConflictDoUpdate({ target: exercises.id, set: exercise });
+}
+
+export async function listExercisePreferences(
+  database: Queryable,
+): Promise<ExercisePreference[]> {
+  return database.select().from(exercisePreferences);
+}
+
+export async function updateExercisePreference(
+  transaction: Queryable,
+  exerciseId: string,
+  changes: Partial<Omit<ExercisePreference, 'exerciseId'>>,
+): Promise<void> {
+  await transaction
+    .insert(exercisePreferences)
+    .values({ exerciseId, ...changes })
+    .onConflictDoUpdate({
+      target: exercisePreferences.exerciseId,
+      set: changes,
+    });
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { setValuesSchema } from '../../exercises/models/metrics';
+import { localDateSchema } from '../../utils/localDate';
+import { nameSchema, notesSchema } from '../../utils/textSchemas';
+
+export const sessionSchema = z.object({
+  id: z.uuid(),
+  /** Null once the workout is deleted. */
+  workoutId: z.uuid().nullable(),
+  workoutName: nameSchema,
+  /** An abandoned session is deleted, so that state is never stored. */
+  state: z.enum(['running', 'paused', 'completed']),
+  startedAt: z.int(),
+  /** While the session is unfinished, the time of its last saved progress. */
+  endedAt: z.int(),
+  /** The calendar day on which the session started. */
+  localDate: localDateSchema,
+  /** Excludes pauses. */
+  activeDurationSec: z.int().min(0),
+  notes: notesSchema.nullable(),
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const setLogSchema = setValuesSchema.extend({
+  id: z.uuid(),
+  sessionId: z.uuid(),
+  exerciseId: z.uuid(),
+  /** Position among the session's sets of this exercise. */
+  setIndex: z.int().min(0),
+  /** Position among all sets of the session. */
+  sequenceIndex: z.int().min(0),
+  completedAt: z.int(),
+});
+export type SetLog = z.infer<typeof setLogSchema>;
