@@ -22,6 +22,8 @@ function createQueryable(
       const rows = await executeStatement(sql, parameters);
       return { rows: method === 'get' ? rows[0] : rows };
     },
+    // The driver reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }
