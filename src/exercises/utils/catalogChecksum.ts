@@ -3,4 +3,4 @@
  * seeds the built-in exercises only when its stored checksum differs.
  */
 export const CATALOG_CHECKSUM =
-  '2d0a3840eb2734e010d6174a66ef44214c063b645506cb05310269bece36b2fa';
+  'c5ce47b8ab2d7cdde992f4df3ec6d73a952171455bd036e763643b15b42b5f46';
