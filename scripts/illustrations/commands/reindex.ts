@@ -1,0 +1,4 @@
+// Usage: npm run illustrations:index
+import { writeAssetIndex } from '../output/assetIndex';
+
+void writeAssetIndex();
