@@ -3,4 +3,4 @@
  * seeds the built-in exercises only when its stored checksum differs.
  */
 export const CATALOG_CHECKSUM =
-  'c5ce47b8ab2d7cdde992f4df3ec6d73a952171455bd036e763643b15b42b5f46';
+  '0fbf8f652543552117d0225d96bd874d8e5e8b70eb752009570565247b6a1ef9';
