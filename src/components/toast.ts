@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getUserMessage, UserFacingError } from '../utils/UserFacingError';
 
@@ -10,6 +11,7 @@ export interface ToastAction {
 }
 
 export function showToast(message: string, action?: ToastAction): void {
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'success',
     text1: message,
@@ -22,9 +24,11 @@ export function showErrorToast(error: unknown): void {
   if (!(error instanceof UserFacingError)) {
     console.error(error);
   }
+  const message = getUserMessage(error);
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'error',
-    text1: getUserMessage(error),
+    text1: message,
     visibilityTime: LONG_DURATION_MS,
   });
 }

@@ -1,0 +1,5 @@
+import type { PanelProps } from './panelProps';
+
+export function BillingSection(_props: PanelProps): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { PanelProps } from './panelProps';
+
+export function NotificationsSection(_props: PanelProps): null {
+  return null;
+}

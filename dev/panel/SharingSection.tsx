@@ -1,0 +1,5 @@
+import type { PanelProps } from './panelProps';
+
+export function SharingSection(_props: PanelProps): null {
+  return null;
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { figureSizes, fonts, MAX_FONT_SCALE } from '../constants/theme';
+
+export interface FigureProps {
+  value: string | number;
+  unit?: string;
+  color: string;
+  size?: keyof typeof figureSizes;
+}
+
+/** A large number with a smaller unit. Its digits have equal widths. */
+export function Figure({
+  value,
+  unit,
+  color,
+  size = 'small',
+}: FigureProps): ReactElement {
+  const fontSizes = figureSizes[size];
+  return (
+    <Text
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={size === 'hero' ? 1 : MAX_FONT_SCALE}
+      style={[styles.figure, { color, fontSize: fontSizes.value }]}
+    >
+      {value}
+      {unit ? <Text style={{ fontSize: fontSizes.unit }}> {unit}</Text> : null}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { fontFamily: fonts.figure, fontVariant: ['tabular-nums'] },
+});

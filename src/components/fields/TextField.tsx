@@ -1,0 +1,85 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  accent,
+  colors,
+  inputTextStyle,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants/theme';
+import { Caption } from '../Caption';
+import { FieldError } from './FieldError';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Leaves `label` to screen readers, where the context makes it obvious. */
+  isLabelHidden?: boolean;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <Caption variant="captionStrong">{label}</Caption>}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.secondaryText}
+        cursorColor={accent.color}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+        {...inputProps}
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  input: {
+    ...inputTextStyle,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: colors.field,
+  },
+  multiline: {
+    minHeight: 2 * sizes.touchTarget,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+  focused: { borderColor: accent.color },
+  invalid: { borderColor: colors.destructive },
+});

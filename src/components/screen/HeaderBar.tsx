@@ -1,0 +1,74 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { sizes, spacing } from '../../constants/theme';
+import { AppText } from '../AppText';
+
+const FADE_DURATION_MS = 150;
+
+interface HeaderBarProps {
+  title: string;
+  isTitleVisible?: boolean;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** The title is centred, and moves aside only where the buttons need the room. */
+export function HeaderBar({
+  title,
+  isTitleVisible = true,
+  leading,
+  actions,
+}: HeaderBarProps): ReactElement {
+  // Yoga has no min-content width, so each side is measured.
+  const [leadingWidth, setLeadingWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(0);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isTitleVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
+  }));
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.start, { minWidth: leadingWidth }]}>
+        <View
+          style={styles.buttons}
+          onLayout={event => setLeadingWidth(event.nativeEvent.layout.width)}
+        >
+          {leading}
+        </View>
+      </View>
+      <Animated.View
+        aria-hidden={!isTitleVisible}
+        style={[styles.title, fadeStyle]}
+      >
+        <AppText role="heading" variant="headline" numberOfLines={1}>
+          {title}
+        </AppText>
+      </Animated.View>
+      <View style={[styles.end, { minWidth: actionsWidth }]}>
+        <View
+          style={styles.buttons}
+          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+        >
+          {actions}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    height: sizes.touchTarget + 2 * spacing.sm,
+    paddingHorizontal: spacing.screenMargin,
+  },
+  start: { flex: 1, flexDirection: 'row' },
+  end: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  title: { flexShrink: 1, maxWidth: '60%' },
+});

@@ -1,0 +1,32 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useRootNavigation } from './useRootNavigation';
+
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard changes?',
+  message: 'Your changes haven’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+/**
+ * Asks before this screen closes with unsaved changes. Call the returned
+ * function after saving, to close without the question.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const navigation = useRootNavigation();
+  const { confirmAction } = useDialogs();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isDisabledRef.current || (await confirmAction(DISCARD_CONFIRMATION))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return function disableGuard() {
+    isDisabledRef.current = true;
+  };
+}

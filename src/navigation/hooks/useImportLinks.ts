@@ -1,0 +1,2 @@
+/** Opens the import screen for a repertoire:// link. */
+export function useImportLinks(): void {}

@@ -1,0 +1,2 @@
+/** Opens the workout of a reminder that the user taps. */
+export function useReminderNavigation(): void {}

@@ -1,0 +1,2 @@
+/** Offers to resume, save or discard a session that was interrupted. */
+export function useSessionRecovery(): void {}

@@ -1,0 +1,6 @@
+import { useRootNavigation } from './useRootNavigation';
+
+export function useStartWorkout(): (workoutId: string) => Promise<void> {
+  const navigation = useRootNavigation();
+  return async () => navigation.navigate('Player');
+}
