@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+import type { ApiContext } from './apiContext';
+import { MINUTE_MS } from './durations';
+import { deleteExpiredRecords } from './services/cleanup';
+
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
+
+/**
+ * Listens and deletes expired records periodically. On SIGINT or SIGTERM it
+ * finishes the requests in progress and closes the store.
+ */
+export async function startServer(
+  app: FastifyInstance,
+  context: ApiContext,
+): Promise<void> {
+  function runCleanup(): Promise<void> {
+    return deleteExpiredRecords(context).catch(error =>
+      app.log.error({ err: error }, 'Deleting expired records failed'),
+    );
+  }
+
+  let lastCleanup = runCleanup();
+  const cleanupTimer = setInterval(() => {
+    lastCleanup = runCleanup();
+  }, CLEANUP_INTERVAL_MS);
+
+  app.addHook('onClose', async () => {
+    clearInterval(cleanupTimer);
+    await lastCleanup;
+    await context.store.close();
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => app.close());
+  }
+  await app.listen({
+    host: context.settings.HOST,
+    port: context.settings.PORT,
+  });
+}
