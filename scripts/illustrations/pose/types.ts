@@ -29,6 +29,8 @@ export interface ArmPose extends LimbPose {
   thumbDirection?: Triple;
   /** Direction of the fingers of a flat or open hand. */
   fingerDirection?: Triple;
+  /** Bends the wrist of a fist. Defaults to the direction of the forearm. */
+  knuckleDirection?: Triple;
 }
 
 export interface LegPose extends LimbPose {
