@@ -1,0 +1,70 @@
+import type { Exercise } from '../models/exercise';
+import { MOVEMENT_GROUP_BY_PATTERN } from '../models/movementPattern';
+
+const WEIGHTS = {
+  movementPattern: 10,
+  movementGroup: 2,
+  primaryBodyParts: 8,
+  allBodyParts: 3,
+  type: 5,
+  equipment: 1,
+  bodyPosition: 0.5,
+};
+
+/** The Jaccard index: 1 for the same values, 0 if none is shared. */
+function measureOverlap(
+  values: readonly string[],
+  otherValues: readonly string[],
+): number {
+  const sharedCount = values.filter(item => otherValues.includes(item)).length;
+  return sharedCount === 0
+    ? 0
+    : sharedCount / (values.length + otherValues.length - sharedCount);
+}
+
+function scoreMovement(
+  { movementPattern: pattern }: Exercise,
+  { movementPattern: otherPattern }: Exercise,
+): number {
+  if (pattern === null || otherPattern === null) {
+    return 0;
+  }
+  if (pattern === otherPattern) {
+    return WEIGHTS.movementPattern;
+  }
+  const hasSameGroup =
+    MOVEMENT_GROUP_BY_PATTERN[pattern] ===
+    MOVEMENT_GROUP_BY_PATTERN[otherPattern];
+  return hasSameGroup ? WEIGHTS.movementGroup : 0;
+}
+
+function listAllBodyParts(exercise: Exercise): string[] {
+  return exercise.bodyParts.concat(exercise.secondaryBodyParts);
+}
+
+function scoreSimilarity(a: Exercise, b: Exercise): number {
+  return (
+    scoreMovement(a, b) +
+    WEIGHTS.primaryBodyParts * measureOverlap(a.bodyParts, b.bodyParts) +
+    WEIGHTS.allBodyParts *
+      measureOverlap(listAllBodyParts(a), listAllBodyParts(b)) +
+    WEIGHTS.type * Number(a.type === b.type) +
+    WEIGHTS.equipment * measureOverlap(a.equipment, b.equipment) +
+    WEIGHTS.bodyPosition * Number(a.bodyPosition === b.bodyPosition)
+  );
+}
+
+/** Every candidate but `reference`, most similar first. Ties keep their order. */
+export function rankSimilarExercises(
+  reference: Exercise,
+  candidates: readonly Exercise[],
+): Exercise[] {
+  return candidates
+    .filter(exercise => exercise.id !== reference.id)
+    .map(exercise => ({
+      exercise,
+      score: scoreSimilarity(reference, exercise),
+    }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ exercise }) => exercise);
+}
