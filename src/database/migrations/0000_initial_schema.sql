@@ -39,6 +39,22 @@ CREATE TABLE `seeded_catalog` (
 	`checksum` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `personal_records` (
+	`session_id` text NOT NULL,
+	`exercise_id` text NOT NULL,
+	`metric` text NOT NULL,
+	`value` real NOT NULL,
+	`previous_value` real,
+	`set_log_id` text NOT NULL,
+	`achieved_at` integer NOT NULL,
+	PRIMARY KEY(`session_id`, `exercise_id`, `metric`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`set_log_id`) REFERENCES `set_logs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `personal_records_by_exercise` ON `personal_records` (`exercise_id`,`metric`,`achieved_at`,`session_id`);--> statement-breakpoint
+CREATE INDEX `personal_records_by_set_log` ON `personal_records` (`set_log_id`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`workout_id` text,
@@ -48,6 +64,7 @@ CREATE TABLE `sessions` (
 	`ended_at` integer NOT NULL,
 	`local_date` text NOT NULL,
 	`active_duration_sec` integer NOT NULL,
+	`planned_set_count` integer,
 	`notes` text,
 	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE set null
 );
@@ -69,8 +86,15 @@ CREATE TABLE `set_logs` (
 	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `set_logs_by_session` ON `set_logs` (`session_id`,`sequence_index`);--> statement-breakpoint
+CREATE INDEX `set_logs_by_session` ON `set_logs` (`session_id`,`exercise_id`);--> statement-breakpoint
 CREATE INDEX `set_logs_by_exercise` ON `set_logs` (`exercise_id`,`completed_at`);--> statement-breakpoint
+CREATE TABLE `tracked_exercises` (
+	`exercise_id` text NOT NULL,
+	`metric` text NOT NULL,
+	PRIMARY KEY(`exercise_id`, `metric`),
+	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `block_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`block_id` text NOT NULL,

@@ -1,10 +1,12 @@
 import {
   index,
   integer,
+  primaryKey,
   real,
   sqliteTable,
   text,
 } from 'drizzle-orm/sqlite-core';
+import type { Metric } from '../../exercises/models/metrics';
 import type { Session } from '../../logs/models/session';
 import { exercises } from './exercises';
 import { workouts } from './workouts';
@@ -20,6 +22,7 @@ export const sessions = sqliteTable(
     endedAt: integer().notNull(),
     localDate: text().notNull(),
     activeDurationSec: integer().notNull(),
+    plannedSetCount: integer(),
     notes: text(),
   },
   table => [
@@ -28,6 +31,7 @@ export const sessions = sqliteTable(
   ],
 );
 
+/** Holds the sets of completed sessions only, so no query filters by state. */
 export const setLogs = sqliteTable(
   'set_logs',
   {
@@ -47,7 +51,48 @@ export const setLogs = sqliteTable(
     completedAt: integer().notNull(),
   },
   table => [
-    index('set_logs_by_session').on(table.sessionId, table.sequenceIndex),
+    index('set_logs_by_session').on(table.sessionId, table.exerciseId),
     index('set_logs_by_exercise').on(table.exerciseId, table.completedAt),
   ],
+);
+
+/** Derived from `setLogs`: `recomputeRecords` rebuilds any of its rows. */
+export const personalRecords = sqliteTable(
+  'personal_records',
+  {
+    sessionId: text()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    exerciseId: text()
+      .notNull()
+      .references(() => exercises.id),
+    metric: text().$type<Metric>().notNull(),
+    value: real().notNull(),
+    previousValue: real(),
+    setLogId: text()
+      .notNull()
+      .references(() => setLogs.id, { onDelete: 'cascade' }),
+    achievedAt: integer().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.sessionId, table.exerciseId, table.metric] }),
+    index('personal_records_by_exercise').on(
+      table.exerciseId,
+      table.metric,
+      table.achievedAt,
+      table.sessionId,
+    ),
+    index('personal_records_by_set_log').on(table.setLogId),
+  ],
+);
+
+export const trackedExercises = sqliteTable(
+  'tracked_exercises',
+  {
+    exerciseId: text()
+      .notNull()
+      .references(() => exercises.id, { onDelete: 'cascade' }),
+    metric: text().$type<Metric>().notNull(),
+  },
+  table => [primaryKey({ columns: [table.exerciseId, table.metric] })],
 );

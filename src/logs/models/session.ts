@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import type { ExerciseSummary } from '../../exercises/models/exercise';
 import { setValuesSchema } from '../../exercises/models/metrics';
 import { localDateSchema } from '../../utils/localDate';
 import { nameSchema, notesSchema } from '../../utils/textSchemas';
+import type { FlaggedRecord, RecordRules } from './personalRecord';
 
 export const sessionSchema = z.object({
   id: z.uuid(),
@@ -17,6 +19,8 @@ export const sessionSchema = z.object({
   localDate: localDateSchema,
   /** Excludes pauses. */
   activeDurationSec: z.int().min(0),
+  /** The number of sets that the timer had planned; null if logged by hand. */
+  plannedSetCount: z.int().min(0).nullable(),
   notes: notesSchema.nullable(),
 });
 export type Session = z.infer<typeof sessionSchema>;
@@ -32,3 +36,38 @@ export const setLogSchema = setValuesSchema.extend({
   completedAt: z.int(),
 });
 export type SetLog = z.infer<typeof setLogSchema>;
+
+/** A finished set that has no id or position yet. */
+export type CompletedSet = Omit<
+  SetLog,
+  'id' | 'sessionId' | 'setIndex' | 'sequenceIndex'
+>;
+
+/** What a list row shows of a completed session. */
+export interface SessionSummary extends Pick<
+  Session,
+  | 'id'
+  | 'workoutId'
+  | 'workoutName'
+  | 'startedAt'
+  | 'localDate'
+  | 'activeDurationSec'
+> {
+  setCount: number;
+  recordCount: number;
+  /** Null if the session has no sets. */
+  firstExercise: ExerciseSummary | null;
+}
+
+export interface ExerciseLog {
+  exercise: ExerciseSummary & RecordRules;
+  sets: SetLog[];
+}
+
+export interface SessionDetail extends Session {
+  /** In the order of each exercise's first set. */
+  exerciseLogs: ExerciseLog[];
+  setCount: number;
+  volumeKg: number;
+  records: FlaggedRecord[];
+}
