@@ -7,12 +7,12 @@ const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 
 /**
  * Listens and deletes expired records periodically. On SIGINT or SIGTERM it
- * finishes the requests in progress and closes the store.
+ * finishes the requests in progress and closes the store. Returns the port.
  */
 export async function startServer(
   app: FastifyInstance,
   context: ApiContext,
-): Promise<void> {
+): Promise<number> {
   function runCleanup(): Promise<void> {
     return deleteExpiredRecords(context).catch(error =>
       app.log.error({ err: error }, 'Deleting expired records failed'),
@@ -32,8 +32,9 @@ export async function startServer(
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => app.close());
   }
-  await app.listen({
+  const address = await app.listen({
     host: context.settings.HOST,
     port: context.settings.PORT,
   });
+  return Number(new URL(address).port);
 }

@@ -9,6 +9,9 @@ import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import { createFakeNotifications } from '../../dev/fakes/fakeNotifications';
 import { createFakePhotoPicker } from '../../dev/fakes/fakePhotoPicker';
 import { createFakePhotoStore } from '../../dev/fakes/fakePhotoStore';
+import { createFakeShareApi } from '../../dev/fakes/fakeShareApi';
+import { createFakeTextSharing } from '../../dev/fakes/fakeTextSharing';
+import { createFakeTokenStorage } from '../../dev/fakes/fakeTokenStorage';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createRecordingSpeech } from '../../dev/fakes/recordingSpeech';
 
@@ -32,6 +35,9 @@ export function createTestServices(overrides = {}) {
     photoPicker: createFakePhotoPicker(),
     photoStore: createFakePhotoStore(),
     files: createFakeFiles(),
+    shareApi: createFakeShareApi(clock, randomUUID),
+    tokenStorage: createFakeTokenStorage(createFakeKeyValueStorage()),
+    textSharing: createFakeTextSharing(),
     ...overrides,
   };
 }

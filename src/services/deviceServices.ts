@@ -11,9 +11,14 @@ import { random } from './random';
 import type { Services } from './services';
 import { speech } from './speech';
 import { openSqlConnection } from './sqlite';
+import { textSharing } from './textSharing';
+import { tokenStorage } from './tokenStorage';
 
 /** The adapters that both entry points use on a phone. */
-export function createDeviceServices(): Omit<Services, 'billing' | 'haptics'> {
+export function createDeviceServices(): Omit<
+  Services,
+  'billing' | 'haptics' | 'shareApi'
+> {
   return {
     openSqlConnection,
     keyValueStorage,
@@ -27,5 +32,7 @@ export function createDeviceServices(): Omit<Services, 'billing' | 'haptics'> {
     photoPicker,
     photoStore,
     files,
+    tokenStorage,
+    textSharing,
   };
 }

@@ -11,7 +11,10 @@ import type { Notifications } from './notifications';
 import type { PhotoPicker } from './photoPicker';
 import type { PhotoStore } from './photoStore';
 import type { Random } from './random';
+import type { ShareApi } from './shareApi';
 import type { Speech } from './speech';
+import type { TextSharing } from './textSharing';
+import type { TokenStorage } from './tokenStorage';
 
 /** Every device capability that the app uses. An entry point supplies them. */
 export interface Services {
@@ -29,4 +32,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
   files: Files;
+  shareApi: ShareApi;
+  tokenStorage: TokenStorage;
+  textSharing: TextSharing;
 }

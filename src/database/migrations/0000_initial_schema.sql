@@ -95,6 +95,14 @@ CREATE TABLE `tracked_exercises` (
 	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `workout_shares` (
+	`workout_id` text PRIMARY KEY NOT NULL,
+	`code` text NOT NULL,
+	`owner_email` text NOT NULL,
+	`snapshot` text NOT NULL,
+	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `block_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`block_id` text NOT NULL,

@@ -40,6 +40,8 @@ export const listSharesResponseSchema = z.object({
 
 export const uploadPhotoResponseSchema = z.object({ url: photoUrlSchema });
 
+export const healthResponseSchema = z.object({ status: z.literal('ok') });
+
 export const STATUS_BY_ERROR_CODE = {
   invalidRequest: 400,
   wrongSignInCode: 400,
