@@ -5,7 +5,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH if it is set, else the first Chromium on PATH. */
 export function findChromium(): string {
-  const searchDirectories = (process.env.PATH ?? '').split(path.delimiter);
+  const searchDirectories: string[] = (process.env.PATH ?? '').split(
+    path.delimiter,
+  );
   const candidatePaths = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
     : searchDirectories.flatMap(directory =>

@@ -2,6 +2,7 @@ import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { fonts, spacing } from '../../constants/theme';
 import type { ParseResult } from '../../utils/parseNumber';
+import { RowErrorsContext } from './FieldRow';
 import { InvalidFieldsContext } from './InvalidFieldsContext';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -33,20 +34,24 @@ export function NumberField({
   ...fieldProps
 }: NumberFieldProps): ReactElement {
   const invalidLabels = useContext(InvalidFieldsContext);
+  const setRowErrors = useContext(RowErrorsContext);
   const [lastInput, setLastInput] = useState<TypedInput | null>(null);
   // A value that was changed from outside replaces the typed text.
   const input = lastInput?.value === value ? lastInput : null;
-  const isInvalid = input?.error !== undefined;
+  const error = input?.error;
+  const isInvalid = error !== undefined;
 
   useEffect(() => {
-    if (!isInvalid) {
+    if (error === undefined) {
       return undefined;
     }
     invalidLabels?.add(label);
+    setRowErrors?.(errors => ({ ...errors, [label]: error }));
     return () => {
       invalidLabels?.delete(label);
+      setRowErrors?.(errors => ({ ...errors, [label]: undefined }));
     };
-  }, [invalidLabels, isInvalid, label]);
+  }, [error, invalidLabels, label, setRowErrors]);
 
   function handleChangeText(text: string): void {
     const result = parseText(text);
@@ -61,7 +66,8 @@ export function NumberField({
       label={label}
       isLabelHidden
       value={input?.text ?? formatValue(value)}
-      error={input?.error}
+      isInvalid={isInvalid}
+      error={setRowErrors ? undefined : error}
       placeholder="–"
       returnKeyType="done"
       autoCorrect={false}

@@ -17,6 +17,8 @@ export interface TextFieldProps extends TextInputProps {
   /** Leaves `label` to screen readers, where the context makes it obvious. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks the field when its message is shown elsewhere. */
+  isInvalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -24,6 +26,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isInvalid = Boolean(error),
   style,
   onFocus,
   onBlur,
@@ -51,7 +54,7 @@ export function TextField({
           styles.input,
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
+          isInvalid && styles.invalid,
           style,
         ]}
         {...inputProps}
