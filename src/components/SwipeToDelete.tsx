@@ -1,6 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, sizes, spacing } from '../constants/theme';
 import { IconButton } from './IconButton';
 
@@ -15,11 +22,17 @@ export function SwipeToDelete({
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // A list recycles this view for another row, which must not appear swiped.
+  useEffect(() => swipeableRef.current?.reset(), [label]);
+
   return (
     <Swipeable
+      ref={swipeableRef}
+      childrenContainerStyle={styles.content}
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => (
-        <View style={styles.action}>
+        <View aria-hidden style={styles.action}>
           <IconButton
             variant="accent"
             icon="trash-can-outline"
@@ -40,6 +53,7 @@ export function SwipeToDelete({
 }
 
 const styles = StyleSheet.create({
+  content: { backgroundColor: colors.background },
   action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
   button: { backgroundColor: colors.destructive },
 });

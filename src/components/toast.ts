@@ -32,3 +32,7 @@ export function showErrorToast(error: unknown): void {
     visibilityTime: LONG_DURATION_MS,
   });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -5,6 +5,7 @@ export const ENTITIES = [
   'exercises',
   'exercisePreferences',
   'workouts',
+  'workoutDrafts',
   'sessions',
   'trackedExercises',
   'schedules',

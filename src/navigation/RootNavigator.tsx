@@ -36,7 +36,11 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator {...defaults}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="WorkoutEditor" component={WorkoutEditorScreen} />
+        <Stack.Screen
+          name="WorkoutEditor"
+          component={WorkoutEditorScreen}
+          getId={({ params }) => params.workout.id}
+        />
         <Stack.Screen name="ExercisePicker" component={ExercisePickerScreen} />
         <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
         <Stack.Screen name="ExerciseForm" component={ExerciseFormScreen} />

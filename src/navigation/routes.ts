@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { Metric } from '../exercises/models/metrics';
 import type { LocalDate } from '../utils/localDate';
+import type { Workout } from '../workouts/models/workout';
 
 /** Identifies the screen that receives the exercises chosen on another. */
 export interface ExerciseRequester {
@@ -32,8 +33,8 @@ export type TabParams = {
 /** Every screen but Tabs covers the tab bar, and can be opened from any tab. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  /** Edits the current draft. Open it with useWorkoutEditorNavigation. */
-  WorkoutEditor: undefined;
+  /** The initial state of the draft. Open it with useWorkoutEditorNavigation. */
+  WorkoutEditor: { workout: Workout; hasUnsavedChanges: boolean };
   /** Open it with useExercisePicker. */
   ExercisePicker: {
     title: string;

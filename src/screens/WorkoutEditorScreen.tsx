@@ -1,13 +1,21 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../components/screen/Screen';
-import { ScreenScrollView } from '../components/screen/ScreenScrollView';
-import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
+import { useState, type ReactElement } from 'react';
+import { LoadingState } from '../components/LoadingState';
+import { useExerciseLibrary } from '../exercises/hooks/useExerciseLibrary';
+import type { RootScreenProps } from '../navigation/routes';
+import {
+  createDraftStore,
+  DraftStoreContext,
+} from '../workouts/hooks/draftStore';
+import { DraftEditor } from './components/DraftEditor';
 
-export function WorkoutEditorScreen(): ReactElement {
-  const navigation = useRootNavigation();
+export function WorkoutEditorScreen({
+  route,
+}: RootScreenProps<'WorkoutEditor'>): ReactElement {
+  const [store] = useState(() => createDraftStore(route.params));
+  const library = useExerciseLibrary();
   return (
-    <Screen title="WorkoutEditor" onBack={navigation.goBack}>
-      <ScreenScrollView />
-    </Screen>
+    <DraftStoreContext value={store}>
+      {library ? <DraftEditor library={library} /> : <LoadingState />}
+    </DraftStoreContext>
   );
 }

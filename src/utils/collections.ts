@@ -47,3 +47,13 @@ export function splitIntoChunks<Item>(
   }
   return chunks;
 }
+
+export function moveItem<Item>(
+  items: readonly Item[],
+  fromIndex: number,
+  toIndex: number,
+): Item[] {
+  const result = items.filter((_, index) => index !== fromIndex);
+  result.splice(toIndex, 0, items[fromIndex]);
+  return result;
+}

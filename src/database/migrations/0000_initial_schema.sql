@@ -127,6 +127,11 @@ CREATE TABLE `blocks` (
 );
 --> statement-breakpoint
 CREATE INDEX `blocks_by_workout` ON `blocks` (`workout_id`,`position`);--> statement-breakpoint
+CREATE TABLE `workout_drafts` (
+	`workout_id` text PRIMARY KEY NOT NULL,
+	`workout` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `workouts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

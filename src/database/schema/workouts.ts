@@ -54,3 +54,10 @@ export const blockItems = sqliteTable(
     index('block_items_by_exercise').on(table.exerciseId),
   ],
 );
+
+/** Unsaved edits, kept so that they survive the app being killed. */
+export const workoutDrafts = sqliteTable('workout_drafts', {
+  /** Has no foreign key: the workout may never have been saved. */
+  workoutId: text().primaryKey(),
+  workout: text({ mode: 'json' }).$type<Workout>().notNull(),
+});

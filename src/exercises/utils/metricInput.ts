@@ -91,15 +91,22 @@ function formatLimit(metric: InputMetric, unit: InputUnit): string {
   return `${formatNumber(isConverted ? toDisplayValue(limit, unit) : limit)} ${unit}`;
 }
 
-/** Parses text typed in `unit` to a stored value within the metric's limit. */
+/**
+ * Parses text typed in `unit` to a stored value within the metric's limit.
+ * Blank text is null, but a blank rest is 0.
+ */
 export function parseMetricInput(
   text: string,
   metric: InputMetric,
   unit: InputUnit,
 ): ParseResult {
   const result = parseStoredValue(text, unit);
-  if ('value' in result && (result.value ?? 0) > MAX_STORED_VALUES[metric]) {
+  if ('error' in result) {
+    return result;
+  }
+  const valueOrZero = result.value ?? 0;
+  if (valueOrZero > MAX_STORED_VALUES[metric]) {
     return { error: `The limit is ${formatLimit(metric, unit)}` };
   }
-  return result;
+  return metric === 'rest' ? { value: valueOrZero } : result;
 }

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useRootNavigation } from './useRootNavigation';
 
-export const DISCARD_CONFIRMATION = {
+const DISCARD_CONFIRMATION = {
   title: 'Discard changes?',
   message: 'Your changes haven’t been saved.',
   confirmLabel: 'Discard',
@@ -15,13 +15,19 @@ export const DISCARD_CONFIRMATION = {
  * Asks before this screen closes with unsaved changes. Call the returned
  * function after saving, to close without the question.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): () => void {
   const navigation = useRootNavigation();
   const { confirmAction } = useDialogs();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isDisabledRef.current || (await confirmAction(DISCARD_CONFIRMATION))) {
+    if (isDisabledRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmAction(DISCARD_CONFIRMATION)) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

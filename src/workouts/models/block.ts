@@ -27,15 +27,19 @@ export type BlockTemplate = z.infer<typeof blockFieldsSchema>;
 export type BlockKind = BlockTemplate['kind'];
 export type BlockPhase = BlockTemplate['phase'];
 
-export const ITEM_COUNT_RANGES = {
+const ITEM_COUNT_RANGES = {
   single: { min: 1, max: 1 },
   superset: { min: 2, max: MAX_SUPERSET_SIZE },
   circuit: { min: 2, max: MAX_CIRCUIT_SIZE },
 } satisfies Record<BlockKind, unknown>;
 
-function hasValidStructure({ kind, rounds, items }: BlockTemplate): boolean {
+export function isValidItemCount(kind: BlockKind, itemCount: number): boolean {
   const { min, max } = ITEM_COUNT_RANGES[kind];
-  if (items.length < min || items.length > max) {
+  return itemCount >= min && itemCount <= max;
+}
+
+function hasValidStructure({ kind, rounds, items }: BlockTemplate): boolean {
+  if (!isValidItemCount(kind, items.length)) {
     return false;
   }
   if (kind === 'circuit') {

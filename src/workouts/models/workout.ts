@@ -16,6 +16,9 @@ export const COLOR_TAGS = [
 ] as const;
 export type ColorTag = (typeof COLOR_TAGS)[number];
 
+export const NO_BLOCKS_MESSAGE = 'Add at least one exercise';
+export const BLOCK_LIMIT_MESSAGE = `A workout can have up to ${MAX_BLOCK_COUNT} blocks`;
+
 export const workoutSchema = z.object({
   id: z.uuid(),
   name: nameSchema,
@@ -27,8 +30,8 @@ export const workoutSchema = z.object({
   updatedAt: z.int(),
   blocks: z
     .array(blockSchema)
-    .min(1, 'Add at least one exercise')
-    .max(MAX_BLOCK_COUNT, `A workout can have up to ${MAX_BLOCK_COUNT} blocks`),
+    .min(1, NO_BLOCKS_MESSAGE)
+    .max(MAX_BLOCK_COUNT, BLOCK_LIMIT_MESSAGE),
 });
 export type Workout = z.infer<typeof workoutSchema>;
 

@@ -2,8 +2,10 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { workouts } from '../../database/schema/workouts';
 import { normalizeText } from '../../utils/normalizeText';
+import { UserFacingError } from '../../utils/UserFacingError';
 import type { Workout } from '../models/workout';
 import { attachBlocks, replaceBlocks } from './blockRepository';
+import { deleteDraft } from './draftRepository';
 
 const WORKOUT_COLUMNS = {
   id: workouts.id,
@@ -25,6 +27,17 @@ export async function findWorkout(
     .where(eq(workouts.id, workoutId));
   const [workout] = await attachBlocks(database, rows);
   return workout ?? null;
+}
+
+export async function getWorkout(
+  database: Queryable,
+  workoutId: string,
+): Promise<Workout> {
+  const workout = await findWorkout(database, workoutId);
+  if (!workout) {
+    throw new UserFacingError('This workout has been deleted.');
+  }
+  return workout;
 }
 
 export async function listWorkouts(database: Queryable): Promise<Workout[]> {
@@ -53,4 +66,5 @@ export async function deleteWorkout(
   workoutId: string,
 ): Promise<void> {
   await transaction.delete(workouts).where(eq(workouts.id, workoutId));
+  await deleteDraft(transaction, workoutId);
 }

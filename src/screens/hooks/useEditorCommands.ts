@@ -1,0 +1,68 @@
+import { showErrorToast } from '../../components/toast';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useDiscardGuard } from '../../navigation/hooks/useDiscardGuard';
+import { useRootNavigation } from '../../navigation/hooks/useRootNavigation';
+import { useStartWorkout } from '../../navigation/hooks/useStartWorkout';
+import { useDraft, useDraftStore } from '../../workouts/hooks/draftStore';
+import { useCommitDraft } from '../../workouts/hooks/useCommitDraft';
+import { useDeleteDraft } from '../../workouts/hooks/useStoredDrafts';
+import {
+  DELETE_OPTION,
+  DUPLICATE_OPTION,
+  useWorkoutActions,
+} from '../../workouts/hooks/useWorkoutActions';
+
+type CommandName =
+  | 'saveAndClose'
+  | 'saveAndStart'
+  | 'saveAndSchedule'
+  | 'saveAndShare'
+  | 'showWorkoutMenu';
+
+/** Every way out of the editor. Each saves the draft, or asks before dropping it. */
+export function useEditorCommands(): Record<CommandName, () => Promise<void>> {
+  const navigation = useRootNavigation();
+  const { showMenu } = useDialogs();
+  const store = useDraftStore();
+  const workoutId = useDraft(draft => draft.workout.id);
+  const hasUnsavedChanges = useDraft(draft => draft.hasUnsavedChanges);
+  const commitDraft = useCommitDraft();
+  const deleteDraft = useDeleteDraft();
+  const startWorkout = useStartWorkout();
+  const { duplicateWorkout, confirmDeleteWorkout } = useWorkoutActions();
+
+  const disableGuard = useDiscardGuard(hasUnsavedChanges, () => {
+    store.setState({ hasUnsavedChanges: false });
+    deleteDraft(workoutId).catch(showErrorToast);
+  });
+
+  function closeEditor(): void {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  async function deleteWorkout(): Promise<void> {
+    const name = store.getState().workout.name || 'New workout';
+    if (await confirmDeleteWorkout({ id: workoutId, name })) {
+      closeEditor();
+    }
+  }
+
+  const menuOptions = [
+    {
+      ...DUPLICATE_OPTION,
+      onPress: () => commitDraft(() => duplicateWorkout(workoutId)),
+    },
+    { ...DELETE_OPTION, onPress: deleteWorkout },
+  ];
+
+  return {
+    saveAndClose: () => commitDraft(closeEditor),
+    saveAndStart: () => commitDraft(() => startWorkout(workoutId)),
+    saveAndSchedule: () =>
+      commitDraft(() => navigation.navigate('ScheduleEditor', { workoutId })),
+    saveAndShare: () =>
+      commitDraft(() => navigation.navigate('ShareWorkout', { workoutId })),
+    showWorkoutMenu: () => showMenu({ title: 'Workout', options: menuOptions }),
+  };
+}

@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent } from 'react';
+import { showErrorToast } from '../../components/toast';
+import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
+import { saveDraft } from '../repositories/draftRepository';
+import { useDraftStore } from './draftStore';
+
+const AUTOSAVE_DELAY_MS = 250;
+
+/** Stores unsaved changes as a draft, shortly after the last edit. */
+export function useDraftAutosave(): void {
+  const store = useDraftStore();
+  // No query is refreshed: the list reports only drafts of earlier launches.
+  const writeDraft = useDatabaseWrite([], saveDraft);
+
+  const autosaveDraft = useEffectEvent(() => {
+    const { workout, hasUnsavedChanges } = store.getState();
+    if (hasUnsavedChanges) {
+      writeDraft(workout).catch(showErrorToast);
+    }
+  });
+
+  useEffect(() => {
+    let timeout = setTimeout(() => autosaveDraft(), AUTOSAVE_DELAY_MS);
+    const unsubscribe = store.subscribe(() => {
+      clearTimeout(timeout);
+      timeout = setTimeout(() => autosaveDraft(), AUTOSAVE_DELAY_MS);
+    });
+    return () => {
+      clearTimeout(timeout);
+      unsubscribe();
+    };
+  }, [store]);
+}
