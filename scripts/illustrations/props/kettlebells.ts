@@ -1,8 +1,7 @@
 import type { Vector3 } from 'three';
 import {
-  X_AXIS,
+  getDirection,
   orthonormalizeVector,
-  rotateVector,
   toVector,
   translatePoint,
   type SideName,
@@ -69,7 +68,7 @@ export function createTwoHandKettlebell({
       : left.lowerDirection.clone().add(right.lowerDirection);
     axis.normalize();
     const top = translatePoint(getGripCenter(skeleton), axis, -gripOffsetCm);
-    const handleAxis = rotateVector(skeleton.chest.rotation, X_AXIS);
+    const handleAxis = getDirection(right.grip, left.grip);
     return [createKettlebellPart(top, axis, handleAxis)];
   };
 }
