@@ -7,6 +7,7 @@ import { listExercises } from '../repositories/exerciseRepository';
 export interface ExerciseLibrary {
   /** The exercises on offer: all but the deleted ones. */
   exercises: Exercise[];
+  deletedExercises: Exercise[];
   /** Also finds deleted exercises, which workouts and logs still reference. */
   getExercise: (exerciseId: string) => Exercise;
 }
@@ -18,6 +19,9 @@ async function loadExerciseLibrary(
   const exercisesById = indexById(allExercises);
   return {
     exercises: allExercises.filter(exercise => exercise.deletedAt === null),
+    deletedExercises: allExercises.filter(
+      ({ deletedAt }) => deletedAt !== null,
+    ),
     getExercise(exerciseId) {
       const exercise = exercisesById.get(exerciseId);
       if (!exercise) {

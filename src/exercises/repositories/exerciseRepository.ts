@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import {
   exercisePreferences,
@@ -42,6 +42,29 @@ export async function saveExercise(
     .insert(exercises)
     .values(exercise)
     .onConflictDoUpdate({ target: exercises.id, set: exercise });
+}
+
+/** A `deletedAt` of null restores the exercise. */
+export async function setExerciseDeletedAt(
+  transaction: Queryable,
+  exerciseId: string,
+  deletedAt: number | null,
+): Promise<void> {
+  await transaction
+    .update(exercises)
+    .set({ deletedAt })
+    .where(eq(exercises.id, exerciseId));
+}
+
+/** Includes the photos of deleted exercises. */
+export async function listPhotoFileNames(
+  database: Queryable,
+): Promise<string[]> {
+  const rows = await database
+    .select({ fileName: exercises.photoFileName })
+    .from(exercises)
+    .where(isNotNull(exercises.photoFileName));
+  return rows.flatMap(row => row.fileName ?? []);
 }
 
 export async function listExercisePreferences(

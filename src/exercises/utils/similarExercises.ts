@@ -1,6 +1,8 @@
 import type { Exercise } from '../models/exercise';
 import { MOVEMENT_GROUP_BY_PATTERN } from '../models/movementPattern';
 
+const MAX_SIMILAR_COUNT = 10;
+
 const WEIGHTS = {
   movementPattern: 10,
   movementGroup: 2,
@@ -67,4 +69,26 @@ export function rankSimilarExercises(
     }))
     .sort((a, b) => b.score - a.score)
     .map(({ exercise }) => exercise);
+}
+
+function isRelated(reference: Exercise, exercise: Exercise): boolean {
+  const { movementPattern, bodyParts, type } = reference;
+  if (
+    movementPattern !== null &&
+    movementPattern === exercise.movementPattern
+  ) {
+    return true;
+  }
+  return bodyParts.length === 0
+    ? type === exercise.type
+    : bodyParts.some(bodyPart => exercise.bodyParts.includes(bodyPart));
+}
+
+/** The few most similar candidates, without any that are unrelated. */
+export function listSimilarExercises(
+  reference: Exercise,
+  candidates: readonly Exercise[],
+): Exercise[] {
+  const related = candidates.filter(exercise => isRelated(reference, exercise));
+  return rankSimilarExercises(reference, related).slice(0, MAX_SIMILAR_COUNT);
 }
