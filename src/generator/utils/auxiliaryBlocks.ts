@@ -1,0 +1,117 @@
+import type { BodyPart } from '../../exercises/models/categories';
+import type { Exercise } from '../../exercises/models/exercise';
+import { groupItems } from '../../utils/collections';
+import type { BlockTemplate } from '../../workouts/models/block';
+import type { GenerationRequest } from '../models/generation';
+import {
+  getExerciseCount,
+  isLightCardio,
+  matchAuxiliaryExercises,
+  PHASE_RULES,
+  type AuxiliaryPhase,
+} from './auxiliaryPhases';
+import { trainsAnyBodyPart } from './exerciseTraits';
+import { createBlock, createTarget, listLockedExercises } from './plannedItems';
+import { createSeededRandom } from './seededRandom';
+import { getPositionIndex } from './templates/stretchYoga';
+
+/** The body parts of `exercises`, the most frequent first. */
+function rankBodyParts(exercises: readonly Exercise[]): BodyPart[] {
+  const bodyParts = exercises.flatMap(exercise =>
+    exercise.bodyParts.includes('full-body')
+      ? exercise.secondaryBodyParts
+      : exercise.bodyParts,
+  );
+  return [...groupItems(bodyParts, bodyPart => bodyPart).values()]
+    .sort((first, second) => second.length - first.length)
+    .map(([bodyPart]) => bodyPart);
+}
+
+/** A random order, with favorites early and the previous draft last. */
+function shuffleExercises(
+  exercises: readonly Exercise[],
+  { seed, favoriteIds, previousIds }: GenerationRequest,
+): Exercise[] {
+  const drawRandom = createSeededRandom(seed);
+  return exercises
+    .map(exercise => ({
+      exercise,
+      sortKey:
+        drawRandom() / (favoriteIds?.has(exercise.id) ? 4 : 1) +
+        (previousIds?.has(exercise.id) ? 1 : 0),
+    }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ exercise }) => exercise);
+}
+
+/** Finds an exercise for the first of `trainedParts` that `selected` lacks. */
+function findNextExercise(
+  candidates: readonly Exercise[],
+  selected: readonly Exercise[],
+  trainedParts: readonly BodyPart[],
+): Exercise | undefined {
+  const remaining = candidates.filter(
+    exercise => !selected.includes(exercise) && !isLightCardio(exercise),
+  );
+  const coveredParts = selected.map(exercise => exercise.bodyParts[0]);
+  for (const bodyPart of trainedParts) {
+    const match =
+      !coveredParts.includes(bodyPart) &&
+      remaining.find(exercise => exercise.bodyParts[0] === bodyPart);
+    if (match) {
+      return match;
+    }
+  }
+  return trainedParts.length === 0
+    ? remaining.at(0)
+    : remaining.find(exercise => trainsAnyBodyPart(exercise, trainedParts));
+}
+
+/** The warm-up or cool-down for `mainExercises`: one block, or none. */
+export function createAuxiliaryBlocks(
+  phase: AuxiliaryPhase,
+  mainExercises: readonly Exercise[],
+  request: GenerationRequest,
+): BlockTemplate[] {
+  const { criteria, locksByExerciseId } = request;
+  const rules = PHASE_RULES[phase];
+  const exerciseCount = getExerciseCount(rules, criteria);
+  if (exerciseCount === 0) {
+    return [];
+  }
+  const candidates = shuffleExercises(
+    matchAuxiliaryExercises(phase, request).filter(
+      exercise =>
+        !mainExercises.includes(exercise) &&
+        !locksByExerciseId?.has(exercise.id),
+    ),
+    request,
+  );
+  const selected = listLockedExercises(request, phase);
+  const needsCardio =
+    criteria.style !== 'stretchYoga' &&
+    selected.length + 1 < exerciseCount &&
+    !selected.some(isLightCardio);
+  const cardio = needsCardio && candidates.find(isLightCardio);
+  if (cardio) {
+    selected.unshift(cardio);
+  }
+  const trainedParts = rankBodyParts(mainExercises);
+  while (selected.length < exerciseCount) {
+    const next = findNextExercise(candidates, selected, trainedParts);
+    if (!next) {
+      break;
+    }
+    selected.push(next);
+  }
+  const items = selected
+    .sort((first, second) => getPositionIndex(first) - getPositionIndex(second))
+    .map(exercise => ({
+      exercise,
+      target: createTarget(
+        locksByExerciseId?.get(exercise.id)?.values ?? rules.target,
+        rules.target.restSec,
+      ),
+    }));
+  return items.length > 0 ? [createBlock(items, phase)] : [];
+}

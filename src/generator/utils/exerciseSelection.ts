@@ -1,0 +1,119 @@
+import type { BodyPart } from '../../exercises/models/categories';
+import type { Exercise } from '../../exercises/models/exercise';
+import { BODY_REGIONS } from '../models/bodyRegions';
+import type { Criteria } from '../models/criteria';
+import type { GenerationRequest } from '../models/generation';
+import type { StyleTemplate } from '../models/styleTemplate';
+import {
+  createCandidates,
+  penalizeSimilarCandidates,
+  type Candidate,
+} from './candidates';
+import { countExtraPieces, listEquipmentPieces } from './equipmentLimit';
+import { trainsAnyBodyPart } from './exerciseTraits';
+import { getFocusBodyParts } from './matchExercises';
+import { PENALTIES } from './penalties';
+import { STYLE_TEMPLATES } from './styleTemplates';
+
+/**
+ * A lazily computed sequence without repeats. Every prefix is a balanced
+ * workout, and every run of consecutive exercises a balanced circuit.
+ */
+export interface ExerciseSelection {
+  getExercise: (selectionIndex: number) => Exercise;
+  totalCount: number;
+  /** The locked exercises are the first in the sequence. */
+  lockedCount: number;
+  /** The length of the shortest prefix that trains every required body part. */
+  coveringCount: number;
+}
+
+/** The workout must train one body part from each returned list. */
+function listRequirements(criteria: Criteria): BodyPart[][] {
+  const chosenParts = criteria.bodyParts
+    .filter(bodyPart => bodyPart !== 'full-body')
+    .map(bodyPart => [bodyPart]);
+  const isFullBody = getFocusBodyParts(criteria).length === 0;
+  return isFullBody ? [...BODY_REGIONS, ...chosenParts] : chosenParts;
+}
+
+function findBestCandidate(
+  candidates: readonly Candidate[],
+  selected: readonly Exercise[],
+  requiredBodyParts: readonly BodyPart[],
+  { blockSize, getIndexPenalty }: StyleTemplate,
+): Candidate {
+  const circuitStartIndex = Math.max(0, selected.length - blockSize.max + 1);
+  const piecesInUse = new Set(
+    selected.slice(circuitStartIndex).flatMap(listEquipmentPieces),
+  );
+  let best = candidates[0];
+  let lowestPenalty = Infinity;
+  for (const candidate of candidates) {
+    if (candidate.penalty >= lowestPenalty) {
+      continue;
+    }
+    const { exercise } = candidate;
+    const missesRequirements =
+      requiredBodyParts.length > 0 &&
+      !trainsAnyBodyPart(exercise, requiredBodyParts);
+    const penalty =
+      candidate.penalty +
+      (missesRequirements ? PENALTIES.noRequiredBodyPart : 0) +
+      countExtraPieces(exercise, piecesInUse) * PENALTIES.extraEquipment +
+      (getIndexPenalty?.(exercise, selected.length) ?? 0);
+    if (penalty < lowestPenalty) {
+      best = candidate;
+      lowestPenalty = penalty;
+    }
+  }
+  return best;
+}
+
+export function createExerciseSelection(
+  lockedExercises: readonly Exercise[],
+  unlockedMatches: readonly Exercise[],
+  request: GenerationRequest,
+): ExerciseSelection {
+  const { criteria } = request;
+  const candidates = createCandidates(unlockedMatches, request);
+  const selected: Exercise[] = [];
+  let requirements = listRequirements(criteria).filter(bodyParts =>
+    unlockedMatches.some(exercise => trainsAnyBodyPart(exercise, bodyParts)),
+  );
+
+  function addExercise(exercise: Exercise): void {
+    selected.push(exercise);
+    penalizeSimilarCandidates(candidates, exercise, criteria);
+    requirements = requirements.filter(
+      bodyParts => !trainsAnyBodyPart(exercise, bodyParts),
+    );
+  }
+
+  function addBestCandidate(): void {
+    const best = findBestCandidate(
+      candidates,
+      selected,
+      requirements.flat(),
+      STYLE_TEMPLATES[criteria.style],
+    );
+    candidates.splice(candidates.indexOf(best), 1);
+    addExercise(best.exercise);
+  }
+
+  lockedExercises.forEach(addExercise);
+  while (requirements.length > 0) {
+    addBestCandidate();
+  }
+  return {
+    totalCount: lockedExercises.length + unlockedMatches.length,
+    lockedCount: lockedExercises.length,
+    coveringCount: selected.length,
+    getExercise(selectionIndex) {
+      while (selected.length <= selectionIndex) {
+        addBestCandidate();
+      }
+      return selected[selectionIndex];
+    },
+  };
+}

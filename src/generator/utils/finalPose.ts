@@ -1,0 +1,26 @@
+import type { Exercise } from '../../exercises/models/exercise';
+import type { BlockTemplate } from '../../workouts/models/block';
+import type { GenerationRequest } from '../models/generation';
+import { clampValue } from './clampValue';
+import { createBlock, createTarget } from './plannedItems';
+
+export function isFinalPose(exercise: Exercise): boolean {
+  return exercise.slug === 'corpse-pose';
+}
+
+/** The block that ends a yoga workout, or none if `matches` lacks its pose. */
+export function createFinalPoseBlocks(
+  matches: readonly Exercise[],
+  { criteria, locksByExerciseId }: GenerationRequest,
+): BlockTemplate[] {
+  const exercise = matches.find(isFinalPose);
+  if (!exercise) {
+    return [];
+  }
+  // 30 s for each 10 minutes of the workout or part thereof, up to 90 s.
+  const timeSec =
+    30 * clampValue(Math.ceil(criteria.durationMinutes / 10), 1, 3);
+  const values = locksByExerciseId?.get(exercise.id)?.values ?? { timeSec };
+  const phase = criteria.includesCoolDown ? 'coolDown' : 'main';
+  return [createBlock([{ exercise, target: createTarget(values, 0) }], phase)];
+}

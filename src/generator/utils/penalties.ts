@@ -1,0 +1,26 @@
+/**
+ * Selection takes the candidate with the lowest sum of penalties. A penalty
+ * below `maxRandom` changes the odds; a higher one acts as a rule, which gives
+ * way only to the rules above it or when the alternatives run out.
+ */
+export const PENALTIES = {
+  favorite: -5,
+  levelBelowMaximum: 1,
+  sharedBodyPart: 2,
+  /** A bodyweight exercise, when the user chose other equipment too. */
+  unusedEquipment: 3,
+  minorStyleMismatch: 7,
+  maxRandom: 10,
+  sharedFocusBodyPart: 10,
+  sameMovementGroup: 20,
+  recentBodyPart: 20,
+  outsideFocus: 25,
+  inPreviousDraft: 30,
+  majorStyleMismatch: 40,
+  sameMovementPattern: 50,
+  /** Added to `sameMovementPattern` if the body parts are also the same. */
+  closeVariant: 20,
+  extraEquipment: 100,
+  unsuitableTarget: 200,
+  noRequiredBodyPart: 10_000,
+};
