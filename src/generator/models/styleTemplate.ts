@@ -1,5 +1,6 @@
 import type { Exercise } from '../../exercises/models/exercise';
 import type { SetValues } from '../../exercises/models/metrics';
+import type { MovementGroup } from '../../exercises/models/movementPattern';
 import type { Criteria } from './criteria';
 
 export interface Timing {
@@ -19,10 +20,10 @@ export interface StyleTemplate {
   timings: readonly Timing[];
   restsBetweenBlocksSec: readonly number[];
   /**
-   * Conditioning exercises per exercise of each other movement group. Null if
+   * The relative number of exercises per movement group, 1 if absent. Null if
    * the style balances body parts only.
    */
-  conditioningRatio: number | null;
+  groupRatios: Partial<Record<MovementGroup, number>> | null;
   /** If absent, every set lasts `workSec`. */
   createValues?: (
     exercise: Exercise,

@@ -2,6 +2,7 @@ import type { BodyPart } from '../../exercises/models/categories';
 import type { Exercise } from '../../exercises/models/exercise';
 import { groupItems } from '../../utils/collections';
 import type { BlockTemplate } from '../../workouts/models/block';
+import { BODY_REGIONS } from '../models/bodyRegions';
 import type { GenerationRequest } from '../models/generation';
 import {
   getExerciseCount,
@@ -11,6 +12,7 @@ import {
   type AuxiliaryPhase,
 } from './auxiliaryPhases';
 import { trainsAnyBodyPart } from './exerciseTraits';
+import { isFinalPose } from './finalPose';
 import { createBlock, createTarget, listLockedExercises } from './plannedItems';
 import { createSeededRandom } from './seededRandom';
 import { getPositionIndex } from './templates/stretchYoga';
@@ -44,7 +46,10 @@ function shuffleExercises(
     .map(({ exercise }) => exercise);
 }
 
-/** Finds an exercise for the first of `trainedParts` that `selected` lacks. */
+/**
+ * Finds an exercise for the first of `trainedParts` that `selected` lacks, else
+ * for any of them, else for a body part near them.
+ */
 function findNextExercise(
   candidates: readonly Exercise[],
   selected: readonly Exercise[],
@@ -62,9 +67,15 @@ function findNextExercise(
       return match;
     }
   }
-  return trainedParts.length === 0
-    ? remaining.at(0)
-    : remaining.find(exercise => trainsAnyBodyPart(exercise, trainedParts));
+  const regionParts = BODY_REGIONS.filter(region =>
+    region.some(bodyPart => trainedParts.includes(bodyPart)),
+  ).flat();
+  return (
+    remaining.find(exercise => trainedParts.includes(exercise.bodyParts[0])) ??
+    remaining.find(exercise => trainsAnyBodyPart(exercise, trainedParts)) ??
+    remaining.find(exercise => regionParts.includes(exercise.bodyParts[0])) ??
+    remaining.at(0)
+  );
 }
 
 /** The warm-up or cool-down for `mainExercises`: one block, or none. */
@@ -76,7 +87,10 @@ export function createAuxiliaryBlocks(
   const { criteria, locksByExerciseId } = request;
   const rules = PHASE_RULES[phase];
   const exerciseCount = getExerciseCount(rules, criteria);
-  if (exerciseCount === 0) {
+  const selected = listLockedExercises(request, phase).filter(
+    exercise => !isFinalPose(exercise),
+  );
+  if (exerciseCount + selected.length === 0) {
     return [];
   }
   const candidates = shuffleExercises(
@@ -87,7 +101,6 @@ export function createAuxiliaryBlocks(
     ),
     request,
   );
-  const selected = listLockedExercises(request, phase);
   const needsCardio =
     criteria.style !== 'stretchYoga' &&
     selected.length + 1 < exerciseCount &&

@@ -39,7 +39,9 @@ export const PHASE_RULES: Record<AuxiliaryPhase, PhaseRules> = {
     option: 'includesWarmUp',
     target: createTarget({ timeSec: 40 }, 5),
     isSuitable: exercise =>
-      exercise.type === 'mobility' || isLightCardio(exercise),
+      exercise.type === 'mobility' ||
+      exercise.discipline === 'physio' ||
+      isLightCardio(exercise),
   },
   coolDown: {
     option: 'includesCoolDown',

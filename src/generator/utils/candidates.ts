@@ -53,12 +53,11 @@ export function createCandidates(
 
 /** With focus body parts, those are balanced instead of the movement groups. */
 function getGroupPenalty(group: MovementGroup, criteria: Criteria): number {
-  const { conditioningRatio } = STYLE_TEMPLATES[criteria.style];
-  if (conditioningRatio === null || getFocusBodyParts(criteria).length > 0) {
+  const { groupRatios } = STYLE_TEMPLATES[criteria.style];
+  if (groupRatios === null || getFocusBodyParts(criteria).length > 0) {
     return 0;
   }
-  const ratio = group === 'conditioning' ? conditioningRatio : 1;
-  return PENALTIES.sameMovementGroup / ratio;
+  return PENALTIES.sameMovementGroup / (groupRatios[group] ?? 1);
 }
 
 function getBodyPartPenalty(bodyPart: BodyPart, criteria: Criteria): number {

@@ -72,9 +72,11 @@ export function isBodyweightOnly(exercise: Exercise): boolean {
 /** A limb exercise that supports the main lifts: a curl or a calf raise. */
 export function isAccessory(exercise: Exercise): boolean {
   const { movementPattern, isCompound } = exercise;
-  const isMainLift = movementPattern
-    ? MAIN_LIFT_PATTERNS.includes(movementPattern)
-    : isCompound;
+  const isMainLift =
+    isCountedInReps(exercise) &&
+    (movementPattern
+      ? MAIN_LIFT_PATTERNS.includes(movementPattern)
+      : isCompound);
   const group = getMovementGroup(exercise);
   return !isMainLift && group !== 'core' && group !== 'conditioning';
 }

@@ -9,7 +9,7 @@ import { isWithinTolerance } from './fitLayout';
 import { createMainBlocks } from './mainBlocks';
 import { matchExercises } from './matchExercises';
 
-/** Equal requests give equal results. Weights are left to `applyLastWeights`. */
+/** Equal requests give equal results. Weights are left to `applyLastWeight`. */
 export function generateBlocks(request: GenerationRequest): GenerationResult {
   const { exercises, criteria } = request;
   const matches = matchExercises(request);

@@ -48,9 +48,12 @@ export function listLockedExercises(
   { exercises, locksByExerciseId, excludedIds }: GenerationRequest,
   phase: BlockPhase,
 ): Exercise[] {
+  if (!locksByExerciseId) {
+    return [];
+  }
   return exercises.filter(
     ({ id, deletedAt }) =>
-      locksByExerciseId?.get(id)?.phase === phase &&
+      locksByExerciseId.get(id)?.phase === phase &&
       deletedAt === null &&
       !excludedIds?.has(id),
   );

@@ -67,7 +67,7 @@ export const CROSSFIT_TEMPLATE: StyleTemplate = {
   maxRoundCount: 10,
   timings: [15, 10, 20].map(restSec => ({ workSec: 40, restSec })),
   restsBetweenBlocksSec: INTERVAL_BLOCK_RESTS_SEC,
-  conditioningRatio: 2,
+  groupRatios: { conditioning: 2 },
   createValues,
   getStylePenalty: exercise =>
     isAccessory(exercise) ? PENALTIES.minorStyleMismatch : 0,

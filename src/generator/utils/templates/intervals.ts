@@ -39,7 +39,7 @@ export const HIIT_TEMPLATE: StyleTemplate = {
   maxRoundCount: 10,
   timings: [{ workSec: 40, restSec: 20 }],
   restsBetweenBlocksSec: INTERVAL_BLOCK_RESTS_SEC,
-  conditioningRatio: 5,
+  groupRatios: { conditioning: 5 },
   getStylePenalty: getLowIntensityPenalty,
   getIndexPenalty: getAlternationPenalty,
 };
@@ -71,6 +71,6 @@ export const CIRCUIT_TRAINING_TEMPLATE: StyleTemplate = {
     { workSec: 20, restSec: 10 },
   ],
   restsBetweenBlocksSec: INTERVAL_BLOCK_RESTS_SEC,
-  conditioningRatio: 1,
+  groupRatios: {},
   getStylePenalty: getLowIntensityPenalty,
 };

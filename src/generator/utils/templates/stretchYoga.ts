@@ -49,18 +49,19 @@ function getStylePenalty(exercise: Exercise, criteria: Criteria): number {
   return isSupplementary ? PENALTIES.minorStyleMismatch : 0;
 }
 
-/** In each position: movements, active poses, balances, then passive holds. */
+/** In each position, the movements that warm up come before the holds. */
+function getTier(exercise: Exercise): number {
+  const isPreparatory =
+    exercise.type === 'mobility' || exercise.bodyParts.includes('full-body');
+  return 2 * getPositionIndex(exercise) + (isPreparatory ? 0 : 1);
+}
+
+/** Active poses, then balances, then passive holds. */
 function getRank(exercise: Exercise): number {
-  if (
-    exercise.type === 'mobility' ||
-    exercise.bodyParts.includes('full-body')
-  ) {
-    return 0;
-  }
   if (exercise.movementPattern === 'balance') {
-    return 2;
+    return 1;
   }
-  return isPassiveStretch(exercise) ? 3 : 1;
+  return isPassiveStretch(exercise) ? 2 : 0;
 }
 
 export const STRETCH_YOGA_TEMPLATE: StyleTemplate = {
@@ -76,9 +77,9 @@ export const STRETCH_YOGA_TEMPLATE: StyleTemplate = {
     { workSec: 90, restSec: 10 },
   ],
   restsBetweenBlocksSec: [0],
-  conditioningRatio: null,
+  groupRatios: null,
   createValues,
   getStylePenalty,
-  getTier: getPositionIndex,
+  getTier,
   getRank,
 };

@@ -44,7 +44,7 @@ export const WEIGHT_TRAINING_TEMPLATE: StyleTemplate = {
   maxRoundCount: 5,
   timings: [{ workSec: 30, restSec: 90 }],
   restsBetweenBlocksSec: [0, 30, 60, 90, 120],
-  conditioningRatio: 1,
+  groupRatios: { core: 1 / 3 },
   createValues: (exercise, workSec) =>
     isCountedInReps(exercise)
       ? { reps: REP_COUNT }

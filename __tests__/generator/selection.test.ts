@@ -1,0 +1,261 @@
+import { BODY_PART_SHORTCUTS } from '../../src/generator/models/bodyRegions';
+import { getMovementGroup } from '../../src/generator/utils/exerciseTraits';
+import { sumBy } from '../../src/utils/collections';
+import { buildSet, getBuiltIn } from '../support/builders';
+import { generateDraft, generateDrafts, toIdSet } from './generateDraft';
+
+const STRENGTH = { style: 'weightTraining', durationMinutes: 30 };
+const LOWER_BODY = BODY_PART_SHORTCUTS['Lower body'];
+const UPPER_BODY = BODY_PART_SHORTCUTS['Upper body'];
+
+const filterByBodyParts = (exercises, bodyParts) =>
+  exercises.filter(exercise =>
+    exercise.bodyParts.some(part => bodyParts.includes(part)),
+  );
+
+function expectEveryDraft(drafts, isValid) {
+  expect(
+    drafts.filter(draft => !isValid(draft)).map(draft => draft.slugs),
+  ).toEqual([]);
+}
+
+function createLock(slug, values, phase = 'main') {
+  return new Map([[getBuiltIn(slug).id, { phase, values: buildSet(values) }]]);
+}
+
+test('different seeds give different drafts', () => {
+  expect(new Set(generateDrafts().map(draft => draft.slugs.join())).size).toBe(
+    100,
+  );
+});
+
+test('fewer than 3 matches give no draft', () => {
+  const exercises = ['push-up', 'burpee'].map(getBuiltIn);
+  expect(generateDraft({}, { exercises }).status).toBe('notEnoughExercises');
+});
+
+test('covers every chosen body part', () => {
+  const bodyParts = ['chest', 'calves', 'biceps', 'hamstrings', 'forearms'];
+  expectEveryDraft(generateDrafts({ ...STRENGTH, bodyParts }), ({ main }) =>
+    bodyParts.every(part => filterByBodyParts(main, [part]).length > 0),
+  );
+});
+
+test.each([
+  'hiit',
+  'tabata',
+  'weightTraining',
+  'circuitTraining',
+  'crossFit',
+  'stretchYoga',
+])('full-body %s covers the upper body, the lower body and the core', style => {
+  const drafts = generateDrafts({
+    style,
+    durationMinutes: 18,
+    bodyParts: ['full-body'],
+  });
+  expectEveryDraft(drafts, ({ main }) =>
+    [UPPER_BODY, LOWER_BODY, ['core']].every(
+      region => filterByBodyParts(main, region).length > 0,
+    ),
+  );
+});
+
+test('balances push, pull, squat, hinge and core', () => {
+  expectEveryDraft(
+    generateDrafts(STRENGTH),
+    ({ main }) =>
+      main.map(getMovementGroup).sort().join() === 'core,hinge,pull,push,squat',
+  );
+});
+
+test('avoids two variants of one lift', () => {
+  expectEveryDraft(
+    generateDrafts({ ...STRENGTH, durationMinutes: 60 }),
+    ({ main }) =>
+      new Set(main.map(exercise => exercise.movementPattern)).size ===
+      main.length,
+  );
+});
+
+test.each(['hiit', 'tabata', 'circuitTraining', 'weightTraining'])(
+  'under 2%% of the neighbors in %s share a body part',
+  style => {
+    const pairs = generateDrafts({
+      style,
+      durationMinutes: style === 'weightTraining' ? 60 : 19,
+    }).flatMap(({ main }) =>
+      main.slice(1).map((exercise, index) => [main[index], exercise]),
+    );
+    const conflicts = pairs.filter(
+      ([first, second]) =>
+        filterByBodyParts([first], second.bodyParts).length > 0,
+    );
+    expect(conflicts.length / pairs.length).toBeLessThan(0.02);
+  },
+);
+
+test('puts compound lifts first in Weight Training', () => {
+  const drafts = generateDrafts({
+    ...STRENGTH,
+    durationMinutes: 60,
+    bodyParts: UPPER_BODY,
+  });
+  expectEveryDraft(drafts, ({ main }) =>
+    /^1+0+$/.test(main.map(exercise => Number(exercise.isCompound)).join('')),
+  );
+});
+
+test.each(['hiit', 'circuitTraining', 'crossFit'])(
+  'keeps each %s circuit to three kinds of equipment',
+  style => {
+    expectEveryDraft(
+      generateDrafts({ style, durationMinutes: 60 }),
+      ({ blocks }) =>
+        blocks.every(({ exercises }) => {
+          const equipment = exercises.flatMap(exercise => exercise.equipment);
+          return (
+            new Set(equipment.filter(kind => kind !== 'bodyweight')).size <= 3
+          );
+        }),
+    );
+  },
+);
+
+test('uses the equipment that the user chose in addition to bodyweight', () => {
+  const drafts = generateDrafts({
+    style: 'circuitTraining',
+    equipment: ['bodyweight', 'kettlebell'],
+  });
+  expectEveryDraft(drafts, ({ main }) =>
+    main.some(({ equipment }) => equipment.includes('kettlebell')),
+  );
+});
+
+test('a favorite is more likely, but not certain', () => {
+  const countDrafts = request =>
+    generateDrafts(STRENGTH, request).filter(({ slugs }) =>
+      slugs.includes('goblet-squat'),
+    ).length;
+  const favoriteCount = countDrafts({ favoriteIds: toIdSet('goblet-squat') });
+  expect(favoriteCount).toBeGreaterThan(3 * countDrafts({}));
+  expect(favoriteCount).toBeLessThan(90);
+});
+
+test('recently trained body parts are less likely', () => {
+  const countLegExercises = request =>
+    sumBy(
+      generateDrafts(STRENGTH, request),
+      ({ main }) => filterByBodyParts(main, LOWER_BODY).length,
+    );
+  expect(countLegExercises({ recentBodyParts: LOWER_BODY })).toBeLessThan(
+    0.75 * countLegExercises({}),
+  );
+});
+
+describe('regenerating', () => {
+  test('prefers exercises that the previous draft lacked', () => {
+    const previousIds = toIdSet(...generateDraft().slugs);
+    expectEveryDraft(generateDrafts({}, { previousIds }), ({ main }) =>
+      main.every(exercise => !previousIds.has(exercise.id)),
+    );
+  });
+
+  test('keeps the values of a locked exercise', () => {
+    const locksByExerciseId = createLock('deadlift', { reps: 5, weight: 120 });
+    const draft = generateDraft(STRENGTH, { locksByExerciseId });
+    expect(draft.getSets(getBuiltIn('deadlift'))[0]).toEqual(
+      buildSet({ reps: 5, weight: 120, restSec: 90 }),
+    );
+  });
+
+  test('adds no variant of a locked exercise', () => {
+    const locksByExerciseId = createLock('deadlift', { reps: 10 });
+    expectEveryDraft(
+      generateDrafts(STRENGTH, { locksByExerciseId }),
+      ({ main }) =>
+        main.filter(exercise => exercise.movementPattern === 'hinge').length ===
+        1,
+    );
+  });
+
+  test('keeps a locked warm-up exercise although the criteria have no warm-up', () => {
+    const locksByExerciseId = createLock('cat-cow', { timeSec: 40 }, 'warmUp');
+    expect(generateDraft({}, { locksByExerciseId }).warmUp).toEqual([
+      getBuiltIn('cat-cow'),
+    ]);
+  });
+
+  test('drops a locked exercise that has been excluded', () => {
+    const locksByExerciseId = createLock('burpee', { timeSec: 40 });
+    const draft = generateDraft(
+      {},
+      { locksByExerciseId, excludedIds: toIdSet('burpee') },
+    );
+    expect(draft.slugs).not.toContain('burpee');
+  });
+});
+
+describe('warm-up and cool-down', () => {
+  const criteria = {
+    ...STRENGTH,
+    bodyParts: LOWER_BODY,
+    includesWarmUp: true,
+    includesCoolDown: true,
+  };
+
+  test('are off by default', () => {
+    expect(generateDraft()).toMatchObject({ warmUp: [], coolDown: [] });
+  });
+
+  test('come first and last', () => {
+    expect(generateDraft(criteria).blocks.map(block => block.phase)).toEqual([
+      'warmUp',
+      'main',
+      'main',
+      'main',
+      'main',
+      'coolDown',
+    ]);
+  });
+
+  test('the warm-up opens with cardio', () => {
+    expectEveryDraft(
+      generateDrafts(criteria),
+      ({ warmUp }) => warmUp[0].type === 'cardio',
+    );
+  });
+
+  test('suit the body parts trained', () => {
+    expectEveryDraft(generateDrafts(criteria), ({ warmUp, main, coolDown }) => {
+      const trainedParts = main.flatMap(exercise => exercise.bodyParts);
+      return (
+        filterByBodyParts([...warmUp.slice(1), ...coolDown], trainedParts)
+          .length === 6
+      );
+    });
+  });
+
+  test('omit excluded exercises', () => {
+    const drafts = generateDrafts(criteria, {
+      excludedIds: toIdSet('figure-four-stretch'),
+    });
+    expectEveryDraft(
+      drafts,
+      ({ slugs }) => !slugs.includes('figure-four-stretch'),
+    );
+  });
+
+  test('an arm workout gets a warm-up although no drill targets the biceps', () => {
+    const drafts = generateDrafts({
+      ...criteria,
+      bodyParts: ['biceps'],
+      equipment: ['dumbbell'],
+      durationMinutes: 15,
+    });
+    expectEveryDraft(
+      drafts,
+      ({ warmUp }) => filterByBodyParts(warmUp, UPPER_BODY).length > 0,
+    );
+  });
+});
