@@ -12,6 +12,7 @@ const COSTS = {
   timingPreferenceStep: 0.005,
   roundPreferenceStep: 0.02,
   circuit: 0.02,
+  extraRound: 0.04,
   uncoveredBodyPart: 1,
   blockRestPreferenceStep: 2,
   roundOutsideRange: 10,
@@ -56,8 +57,11 @@ function getRoundCost(roundCount: number, template: StyleTemplate): number {
   if (roundCounts.includes(roundCount)) {
     return roundCounts.indexOf(roundCount) * COSTS.roundPreferenceStep;
   }
-  const distances = roundCounts.map(count => Math.abs(count - roundCount));
-  return Math.min(...distances) * COSTS.roundOutsideRange;
+  const missingCount = Math.min(...roundCounts) - roundCount;
+  // Once extra rounds are necessary, the duration error decides how many.
+  return missingCount > 0
+    ? missingCount * COSTS.roundOutsideRange
+    : COSTS.roundOutsideRange + roundCount * COSTS.extraRound;
 }
 
 /** In ascending order of cost. */
