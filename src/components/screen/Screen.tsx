@@ -30,6 +30,7 @@ interface ScreenProps extends PropsWithChildren {
   leading?: ReactNode;
   actions?: ReactNode;
   footer?: ReactNode;
+  backgroundColor?: string;
 }
 
 /** The frame of every screen. Its child is a ScreenScrollView or a ScreenList. */
@@ -42,6 +43,7 @@ export function Screen({
   ),
   actions,
   footer,
+  backgroundColor = colors.background,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -63,7 +65,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.screen, { paddingTop: insets.top }]}
+      style={[styles.screen, { backgroundColor, paddingTop: insets.top }]}
     >
       <HeaderBar
         title={title}
@@ -80,6 +82,6 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1 },
   content: { flex: 1 },
 });
