@@ -1,5 +1,37 @@
-import type { Audio } from '../../src/services/audio';
+import type {
+  Audio,
+  BackgroundLoopOptions,
+  Beep,
+} from '../../src/services/audio';
 
-export function createFakeAudio(): Audio {
-  return { async startSession() {} };
+interface FakeAudio extends Audio {
+  beeps: Beep[];
+  /** The loop in use. Call its listeners to act as the system. */
+  loop: (BackgroundLoopOptions & { isPlaying: boolean }) | null;
+}
+
+export function createFakeAudio(): FakeAudio {
+  const audio: FakeAudio = {
+    beeps: [],
+    loop: null,
+    async playBeep(beep) {
+      audio.beeps.push(beep);
+    },
+    createBackgroundLoop(options) {
+      const loop = { ...options, isPlaying: false };
+      audio.loop = loop;
+      return {
+        async play() {
+          loop.isPlaying = true;
+        },
+        pause() {
+          loop.isPlaying = false;
+        },
+        release() {
+          audio.loop = null;
+        },
+      };
+    },
+  };
+  return audio;
 }

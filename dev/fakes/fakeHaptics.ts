@@ -1,5 +1,6 @@
-import type { Haptics } from '../../src/services/haptics';
+import type { HapticPattern, Haptics } from '../../src/services/haptics';
 
-export function createFakeHaptics(): Haptics {
-  return { playPattern() {} };
+export function createFakeHaptics(): Haptics & { patterns: HapticPattern[] } {
+  const patterns: HapticPattern[] = [];
+  return { patterns, playPattern: pattern => patterns.push(pattern) };
 }

@@ -1,5 +1,14 @@
 import type { KeepAwake } from '../../src/services/keepAwake';
 
-export function createFakeKeepAwake(): KeepAwake {
-  return { async acquireLock() {}, async releaseLock() {} };
+export function createFakeKeepAwake(): KeepAwake & { isLockHeld: boolean } {
+  const keepAwake = {
+    isLockHeld: false,
+    async acquireLock(): Promise<void> {
+      keepAwake.isLockHeld = true;
+    },
+    async releaseLock(): Promise<void> {
+      keepAwake.isLockHeld = false;
+    },
+  };
+  return keepAwake;
 }

@@ -1,0 +1,106 @@
+import { MAX_TIME_SEC } from '../../constants/limits';
+import type { SetValues } from '../../exercises/models/metrics';
+import type { SetLog } from '../../logs/models/session';
+import type {
+  Player,
+  PlayerStep,
+  SetCorrection,
+  SetResult,
+} from '../models/player';
+import { getPlayerTime, getStepElapsedMs } from './playerTime';
+import { findResult, findSet, getCurrentStep, isSetStep } from './stepQueries';
+
+/** Logs the current step if it is a set. A repeated set replaces its result. */
+export function recordCurrentSet(player: Player, now: number): Player {
+  const set = getCurrentStep(player);
+  if (!isSetStep(set)) {
+    return player;
+  }
+  const elapsedSec = Math.floor(getStepElapsedMs(player, now) / 1000);
+  const result = {
+    set,
+    durationSec: Math.min(elapsedSec, MAX_TIME_SEC),
+    completedAt: getPlayerTime(player, now),
+  };
+  const previousResult = findResult(player, set);
+  const results = previousResult
+    ? player.results.map(other => (other === previousResult ? result : other))
+    : player.results.concat(result);
+  return { ...player, results };
+}
+
+/** Logs a timed set in progress, unless an earlier attempt lasted as long. */
+export function recordPartialSet(player: Player, now: number): Player {
+  const step = getCurrentStep(player);
+  if (!isSetStep(step) || step.target.timeSec === null) {
+    return player;
+  }
+  const elapsedSec = Math.floor(getStepElapsedMs(player, now) / 1000);
+  const loggedSec = findResult(player, step)?.durationSec ?? 0;
+  return elapsedSec > loggedSec ? recordCurrentSet(player, now) : player;
+}
+
+/** A weight carries to the exercise's later sets with the same target weight. */
+export function correctSet(
+  player: Player,
+  setId: number,
+  correction: SetCorrection,
+): Player {
+  const set = findSet(player, setId);
+  if (!set) {
+    return player;
+  }
+  const correctedSet = { ...set, values: { ...set.values, ...correction } };
+  const correctedIndex = player.steps.indexOf(set);
+  const loggedSetIds = new Set(player.results.map(result => result.set.id));
+  const { weight } = correction;
+
+  const carryWeight = (step: PlayerStep): PlayerStep =>
+    weight !== undefined &&
+    isSetStep(step) &&
+    step.exerciseId === set.exerciseId &&
+    step.target.weight === set.target.weight &&
+    !loggedSetIds.has(step.id)
+      ? { ...step, values: { ...step.values, weight } }
+      : step;
+
+  return {
+    ...player,
+    steps: [
+      ...player.steps.slice(0, correctedIndex),
+      correctedSet,
+      ...player.steps.slice(correctedIndex + 1).map(carryWeight),
+    ],
+    results: player.results.map(result =>
+      result.set.id === setId ? { ...result, set: correctedSet } : result,
+    ),
+  };
+}
+
+/** A set of reps logs no time. Every other set logs how long it took. */
+export function getLoggedValues({ set, durationSec }: SetResult): SetValues {
+  const { target, values } = set;
+  const isRepSet =
+    target.timeSec === null && (values.reps ?? target.reps) !== null;
+  const hasTime = !isRepSet && durationSec > 0;
+  return { ...values, timeSec: hasTime ? durationSec : null };
+}
+
+/** The logs of the `results` that were added or replaced since `savedResults`. */
+export function listChangedSetLogs(
+  results: readonly SetResult[],
+  savedResults: readonly SetResult[],
+): Omit<SetLog, 'id' | 'sessionId'>[] {
+  const setCountsByExerciseId = new Map<string, number>();
+  return results.flatMap((result, sequenceIndex) => {
+    const { exerciseId } = result.set;
+    const setIndex = setCountsByExerciseId.get(exerciseId) ?? 0;
+    setCountsByExerciseId.set(exerciseId, setIndex + 1);
+    if (result === savedResults[sequenceIndex]) {
+      return [];
+    }
+    const { completedAt } = result;
+    const values = getLoggedValues(result);
+    return { ...values, exerciseId, setIndex, sequenceIndex, completedAt };
+  });
+}
