@@ -16,10 +16,25 @@ type Tone = [frequencyHz: number, durationSec: number];
 
 const TONES_BY_SOUND: Record<string, Tone[]> = {
   countdown: [[880, 0.09]],
-  work: [[988, 0.1], [1319, 0.3]],
-  rest: [[659, 0.16], [494, 0.3]],
-  'switch-sides': [[1047, 0.09], [0, 0.05], [1047, 0.09]],
-  finish: [[523, 0.13], [659, 0.13], [784, 0.13], [1047, 0.45]],
+  work: [
+    [988, 0.1],
+    [1319, 0.3],
+  ],
+  rest: [
+    [659, 0.16],
+    [494, 0.3],
+  ],
+  'switch-sides': [
+    [1047, 0.09],
+    [0, 0.05],
+    [1047, 0.09],
+  ],
+  finish: [
+    [523, 0.13],
+    [659, 0.13],
+    [784, 0.13],
+    [1047, 0.45],
+  ],
   silence: [[0, 5]],
 };
 
@@ -53,7 +68,10 @@ function encodeWav(samples: number[]): Buffer {
   file.write('data', 36);
   file.writeUInt32LE(dataBytes, 40);
   samples.forEach((sample, sampleIndex) =>
-    file.writeInt16LE(sample, WAV_HEADER_BYTES + sampleIndex * BYTES_PER_SAMPLE),
+    file.writeInt16LE(
+      sample,
+      WAV_HEADER_BYTES + sampleIndex * BYTES_PER_SAMPLE,
+    ),
   );
   return file;
 }

@@ -103,6 +103,20 @@ CREATE TABLE `workout_shares` (
 	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `player_events` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`action` text NOT NULL,
+	`occurred_at` integer NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `player_workouts`(`session_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `player_workouts` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`blocks` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `block_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`block_id` text NOT NULL,

@@ -2,6 +2,7 @@ import type { SetValues } from '../../exercises/models/metrics';
 import type { Block } from '../../workouts/models/block';
 import type { RestStep, WorkStep } from '../../workouts/models/step';
 
+export const TICK_INTERVAL_MS = 250;
 export const LEAD_IN_SEC = 5;
 export const REST_EXTENSION_SEC = 15;
 

@@ -1,6 +1,5 @@
 import { MAX_TIME_SEC } from '../../constants/limits';
-import type { SetValues } from '../../exercises/models/metrics';
-import type { SetLog } from '../../logs/models/session';
+import type { CompletedSet } from '../../logs/models/session';
 import type {
   Player,
   PlayerStep,
@@ -78,29 +77,13 @@ export function correctSet(
 }
 
 /** A set of reps logs no time. Every other set logs how long it took. */
-export function getLoggedValues({ set, durationSec }: SetResult): SetValues {
-  const { target, values } = set;
+export function toCompletedSet({
+  set: { exerciseId, target, values },
+  durationSec,
+  completedAt,
+}: SetResult): CompletedSet {
   const isRepSet =
     target.timeSec === null && (values.reps ?? target.reps) !== null;
-  const hasTime = !isRepSet && durationSec > 0;
-  return { ...values, timeSec: hasTime ? durationSec : null };
-}
-
-/** The logs of the `results` that were added or replaced since `savedResults`. */
-export function listChangedSetLogs(
-  results: readonly SetResult[],
-  savedResults: readonly SetResult[],
-): Omit<SetLog, 'id' | 'sessionId'>[] {
-  const setCountsByExerciseId = new Map<string, number>();
-  return results.flatMap((result, sequenceIndex) => {
-    const { exerciseId } = result.set;
-    const setIndex = setCountsByExerciseId.get(exerciseId) ?? 0;
-    setCountsByExerciseId.set(exerciseId, setIndex + 1);
-    if (result === savedResults[sequenceIndex]) {
-      return [];
-    }
-    const { completedAt } = result;
-    const values = getLoggedValues(result);
-    return { ...values, exerciseId, setIndex, sequenceIndex, completedAt };
-  });
+  const timeSec = isRepSet || durationSec === 0 ? null : durationSec;
+  return { ...values, timeSec, exerciseId, completedAt };
 }

@@ -35,6 +35,15 @@ export function findPendingSet(player: Player): SetStep | undefined {
   return findNearestSet(player.steps, player.stepIndex, 1);
 }
 
+/** The set that the player shows: the pending one, else the workout's last. */
+export function getDisplayedSet(player: Player): SetStep {
+  const set = findPendingSet(player) ?? findPreviousSet(player);
+  if (!set) {
+    throw new Error('player.steps contains no set');
+  }
+  return set;
+}
+
 export function findSet(player: Player, setId: number): SetStep | undefined {
   const step = player.steps.find(({ id }) => id === setId);
   return step?.kind === 'work' ? step : undefined;

@@ -57,7 +57,9 @@ export function applyTargetUpdates(
   blocks: readonly Block[],
   updates: readonly TargetUpdate[],
 ): Block[] {
-  const setsByItemId = new Map(updates.map(({ item, sets }) => [item.id, sets]));
+  const setsByItemId = new Map(
+    updates.map(({ item, sets }) => [item.id, sets]),
+  );
   return blocks.map(block => ({
     ...block,
     items: block.items.map(item => ({
