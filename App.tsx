@@ -13,6 +13,7 @@ import { createQueryClient } from './src/database/queryCache';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { StartupScreen } from './src/screens/StartupScreen';
 import type { Services } from './src/services/services';
+import { SessionProvider } from './src/timer/components/SessionProvider';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [queryClient] = useState(createQueryClient);
@@ -24,9 +25,11 @@ export function App({ services }: { services: Services }): ReactElement {
           <QueryClientProvider client={queryClient}>
             <RetryBoundary>
               <StartupScreen>
-                <DialogProvider>
-                  <RootNavigator />
-                </DialogProvider>
+                <SessionProvider>
+                  <DialogProvider>
+                    <RootNavigator />
+                  </DialogProvider>
+                </SessionProvider>
               </StartupScreen>
             </RetryBoundary>
           </QueryClientProvider>
