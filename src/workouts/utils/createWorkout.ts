@@ -1,5 +1,6 @@
-import { MAX_BLOCK_COUNT, MAX_NAME_LENGTH } from '../../constants/limits';
+import { MAX_BLOCK_COUNT } from '../../constants/limits';
 import type { Exercise } from '../../exercises/models/exercise';
+import { createCopyName } from '../../utils/copyName';
 import { UserFacingError } from '../../utils/UserFacingError';
 import type { Block, BlockTemplate } from '../models/block';
 import { BLOCK_LIMIT_MESSAGE, type Workout } from '../models/workout';
@@ -13,8 +14,6 @@ const DEFAULT_SET_COUNTS: Record<Exercise['type'], number> = {
   stretch: 1,
   mobility: 1,
 };
-
-const COPY_SUFFIX = ' copy';
 
 function createDefaultBlock(exercise: Exercise): BlockTemplate {
   const setCount = DEFAULT_SET_COUNTS[exercise.type];
@@ -63,11 +62,10 @@ export function copyWorkout(
   createId: () => string,
   now: number,
 ): Workout {
-  const baseName = workout.name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length);
   return {
     ...workout,
     id: createId(),
-    name: baseName.trimEnd() + COPY_SUFFIX,
+    name: createCopyName(workout.name),
     createdAt: now,
     updatedAt: now,
     blocks: assignBlockIds(workout.blocks, createId),

@@ -1,0 +1,9 @@
+import { MAX_NAME_LENGTH } from '../constants/limits';
+
+const COPY_SUFFIX = ' copy';
+
+/** "Leg day" → "Leg day copy", shortened to fit the name limit. */
+export function createCopyName(name: string): string {
+  const baseName = name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length);
+  return baseName.trimEnd() + COPY_SUFFIX;
+}
