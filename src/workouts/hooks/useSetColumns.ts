@@ -5,6 +5,7 @@ import {
   METRICS,
   type Metric,
   type SetTarget,
+  type SetValues,
 } from '../../exercises/models/metrics';
 import {
   selectInputUnit,
@@ -33,7 +34,7 @@ const REST_COLUMN: SetColumn = { metric: 'rest', field: 'restSec', unit: 's' };
 /** The columns and their units stay fixed while the user types. */
 export function useSetColumns(
   exercise: Exercise,
-  sets: SetTarget[],
+  sets: SetValues[],
   hasRestColumn: boolean,
 ): SetColumns {
   const settings = useSettings();

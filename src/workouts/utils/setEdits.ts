@@ -4,6 +4,7 @@ import {
   METRICS,
   type Metric,
   type SetTarget,
+  type SetValues,
 } from '../../exercises/models/metrics';
 
 /** Drops sets from the end, or appends copies of the last one. */
@@ -27,14 +28,14 @@ export function updateSets(
 
 /** The value of `field` if all sets agree on it, else null. */
 export function getCommonValue(
-  sets: SetTarget[],
+  sets: Partial<SetTarget>[],
   field: keyof SetTarget,
 ): number | null {
-  const value = sets[0][field];
+  const value = sets[0][field] ?? null;
   return sets.every(set => set[field] === value) ? value : null;
 }
 
-export function listUsedMetrics(sets: SetTarget[]): Metric[] {
+export function listUsedMetrics(sets: SetValues[]): Metric[] {
   return METRICS.filter(metric =>
     sets.some(set => set[FIELD_BY_METRIC[metric]] !== null),
   );

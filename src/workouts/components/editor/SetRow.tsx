@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../../components/Caption';
 import { FieldRow } from '../../../components/fields/FieldRow';
@@ -13,8 +13,11 @@ export const SET_NUMBER_WIDTH = spacing.xxl;
 interface SetRowProps {
   /** The index of the set to edit, or null to edit all sets at once. */
   setIndex: number | null;
-  sets: SetTarget[];
+  sets: Partial<SetTarget>[];
   columns: SetColumn[];
+  /** Starts each field's label, where a screen shows several tables. */
+  labelPrefix?: string;
+  trailing?: ReactNode;
   onChange: (setIndex: number | null, changes: Partial<SetTarget>) => void;
 }
 
@@ -22,6 +25,8 @@ export function SetRow({
   setIndex,
   sets,
   columns,
+  labelPrefix = '',
+  trailing,
   onChange,
 }: SetRowProps): ReactElement {
   const isAllSets = setIndex === null;
@@ -35,7 +40,7 @@ export function SetRow({
       {columns.map(({ metric, field, unit }) => (
         <View key={metric} style={styles.cell}>
           <MetricField
-            label={`${rowName} ${metric}`}
+            label={`${labelPrefix}${rowName} ${metric}`}
             metric={metric}
             unit={unit}
             value={getCommonValue(editedSets, field)}
@@ -44,6 +49,7 @@ export function SetRow({
           />
         </View>
       ))}
+      {trailing}
     </FieldRow>
   );
 }
