@@ -1,13 +1,28 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/screen/Screen';
-import { ScreenScrollView } from '../components/screen/ScreenScrollView';
-import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
+import type { RootScreenProps } from '../navigation/routes';
+import { ImportFlow } from '../sharing/components/ImportFlow';
 
-export function ImportWorkoutScreen(): ReactElement {
-  const navigation = useRootNavigation();
+export function ImportWorkoutScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ImportWorkout'>): ReactElement {
+  const { code } = route.params;
+
+  /** A link can open this screen over an editor or the player, which stay open. */
+  function closeAfterSave(): void {
+    if (navigation.getState().routes.at(-2)?.name === 'Tabs') {
+      navigation.popTo('Tabs', { screen: 'WorkoutsTab' });
+    } else {
+      navigation.goBack();
+    }
+  }
+
   return (
-    <Screen title="ImportWorkout" onBack={navigation.goBack}>
-      <ScreenScrollView />
-    </Screen>
+    <ImportFlow
+      key={code}
+      initialCode={code}
+      onSaved={closeAfterSave}
+      onBack={navigation.goBack}
+    />
   );
 }

@@ -1,13 +1,39 @@
 import type { ReactElement } from 'react';
+import { EmptyState } from '../components/EmptyState';
+import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/screen/Screen';
-import { ScreenScrollView } from '../components/screen/ScreenScrollView';
-import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
+import type { RootScreenProps } from '../navigation/routes';
+import { SharePage } from '../sharing/components/SharePage';
+import { useShareContent } from '../sharing/hooks/useShareContent';
+import { useSignInRequest } from './hooks/useSignInRequest';
 
-export function ShareWorkoutScreen(): ReactElement {
-  const navigation = useRootNavigation();
+export function ShareWorkoutScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ShareWorkout'>): ReactElement {
+  const content = useShareContent(route.params.workoutId);
+  const requestSignIn = useSignInRequest();
+
+  if (content) {
+    return (
+      <SharePage
+        content={content}
+        requestSignIn={requestSignIn}
+        onBack={navigation.goBack}
+      />
+    );
+  }
   return (
-    <Screen title="ShareWorkout" onBack={navigation.goBack}>
-      <ScreenScrollView />
+    <Screen title="Share workout" onBack={navigation.goBack}>
+      {content === undefined ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="delete-outline"
+          title="This workout was deleted"
+          message="Go back and choose another workout to share."
+        />
+      )}
     </Screen>
   );
 }

@@ -33,6 +33,12 @@ function findShareCodes(message: string): string[] {
   return removeDuplicates(codesByPattern.find(codes => codes.length > 0) ?? []);
 }
 
+/** Reduces a text with one import link to its code. Any other is unchanged. */
+export function extractLinkedCode(input: string): string {
+  const codes = input.includes(IMPORT_LINK_PREFIX) ? findShareCodes(input) : [];
+  return codes.length === 1 ? codes[0] : input;
+}
+
 /** Accepts a code in any case and spacing, a link or a whole message. */
 export function parseShareCode(input: string): string {
   const text = normalizeInput(input);

@@ -60,7 +60,10 @@ export function buildImportRecords(
       createdAt: currentTime,
       deletedAt: null,
     };
-    const selectedFields = selectedUpdates[sharedExercise.id] ?? [];
+    const isPhotoMissing = sharedExercise.photoUrl && !exercise.photoFileName;
+    const selectedFields = (selectedUpdates[sharedExercise.id] ?? []).filter(
+      field => field !== 'photo' || !isPhotoMissing,
+    );
     localIdsBySharedId[sharedExercise.id] = exercise.id;
     if (!match) {
       newExercises.push(exercise);

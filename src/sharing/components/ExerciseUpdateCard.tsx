@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
+import { palette } from '../../constants/theme';
+import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
+import { toggleItem } from '../../utils/collections';
+import type { ExerciseImport, UpdatableField } from '../models/importPlan';
+import type { SharedExercise } from '../models/sharePayload';
+import { SharedExerciseThumbnail } from './SharedExerciseThumbnail';
+
+interface ExerciseUpdateCardProps {
+  exerciseImport: ExerciseImport;
+  selectedFields: UpdatableField[];
+  onChange: (selectedFields: UpdatableField[]) => void;
+}
+
+function describeUpdate(
+  field: UpdatableField,
+  { instructions, notes, photoUrl }: SharedExercise,
+): string {
+  const replacement = {
+    instructions: instructions.length > 0 && `“${instructions.join(' ')}”`,
+    notes: notes && `“${notes}”`,
+    photo: photoUrl && 'this photo',
+  }[field];
+  return replacement
+    ? `Replaces yours with ${replacement}`
+    : 'Removes yours, as the shared exercise has none';
+}
+
+/** Offers each difference between a shared exercise and the recipient's own. */
+export function ExerciseUpdateCard({
+  exerciseImport,
+  selectedFields,
+  onChange,
+}: ExerciseUpdateCardProps): ReactElement | null {
+  const { sharedExercise, match, changedFields } = exerciseImport;
+  if (!match || changedFields.length === 0) {
+    return null;
+  }
+  return (
+    <ListCard tint={palette.blue.tint}>
+      <ListRow
+        leading={<ExerciseThumbnail exercise={match} />}
+        title={match.name}
+        subtitle="Your version differs. It stays as it is unless you update it."
+      />
+      {changedFields.map(field => (
+        <SwitchRow
+          key={field}
+          title={`Update ${field}`}
+          subtitle={describeUpdate(field, sharedExercise)}
+          leading={
+            field === 'photo' &&
+            sharedExercise.photoUrl !== null && (
+              <SharedExerciseThumbnail exerciseImport={exerciseImport} />
+            )
+          }
+          isOn={selectedFields.includes(field)}
+          onChange={() => onChange(toggleItem(selectedFields, field))}
+        />
+      ))}
+    </ListCard>
+  );
+}

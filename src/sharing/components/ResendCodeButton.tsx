@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { showToast } from '../../components/toast';
+import { useServices } from '../../contexts/ServicesContext';
+import { useCooldown } from '../hooks/useCooldown';
+
+const RESEND_COOLDOWN_SEC = 30;
+
+interface ResendCodeButtonProps {
+  email: string;
+  onResent: () => void;
+}
+
+export function ResendCodeButton({
+  email,
+  onResent,
+}: ResendCodeButtonProps): ReactElement {
+  const { shareApi } = useServices();
+  const { remainingSec, restartCooldown } = useCooldown(RESEND_COOLDOWN_SEC);
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: async () => {
+      await shareApi.requestSignInCode(email);
+      restartCooldown();
+      onResent();
+      showToast('New code sent');
+    },
+  });
+  return (
+    <Button
+      isCompact
+      variant="plain"
+      label={
+        remainingSec > 0 ? `Resend code in ${remainingSec} s` : 'Resend code'
+      }
+      isDisabled={remainingSec > 0}
+      isBusy={isPending}
+      onPress={mutateAsync}
+    />
+  );
+}
