@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
+import type { PagedResult } from '../../hooks/usePagedDatabaseQuery';
+import type { WorkoutSummary } from '../models/workout';
+import { formatWorkoutTotals } from '../utils/formatWorkoutTotals';
+
+interface WorkoutRowsProps {
+  workouts: PagedResult<WorkoutSummary>;
+  onPress?: (workout: WorkoutSummary) => unknown;
+}
+
+export function WorkoutRows({
+  workouts: { items = [], hasNextPage, loadNextPage },
+  onPress,
+}: WorkoutRowsProps): ReactElement | null {
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <ListCard>
+        {items.map(workout => (
+          <ListRow
+            key={workout.id}
+            title={workout.name}
+            subtitle={formatWorkoutTotals(workout)}
+            leading={
+              <ExerciseThumbnail exercise={workout.previewExercises[0]} />
+            }
+            onPress={onPress && (() => onPress(workout))}
+          />
+        ))}
+      </ListCard>
+      {hasNextPage && (
+        <Button variant="plain" label="Show more" onPress={loadNextPage} />
+      )}
+    </>
+  );
+}
