@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/screen/Screen';
-import { ScreenScrollView } from '../components/screen/ScreenScrollView';
-import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
+import { LoadingState } from '../components/LoadingState';
+import { useExerciseLibrary } from '../exercises/hooks/useExerciseLibrary';
+import type { RootScreenProps } from '../navigation/routes';
+import { ExerciseDetail } from './components/ExerciseDetail';
 
-export function ExerciseDetailScreen(): ReactElement {
-  const navigation = useRootNavigation();
-  return (
-    <Screen title="ExerciseDetail" onBack={navigation.goBack}>
-      <ScreenScrollView />
-    </Screen>
+export function ExerciseDetailScreen({
+  route,
+}: RootScreenProps<'ExerciseDetail'>): ReactElement {
+  const library = useExerciseLibrary();
+  return library ? (
+    <ExerciseDetail library={library} {...route.params} />
+  ) : (
+    <LoadingState />
   );
 }

@@ -1,37 +1,70 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  type ImagePickerAsset,
+  type ImagePickerResult,
 } from 'expo-image-picker';
 
-const MAX_PHOTO_WIDTH_PX = 1024;
+const MAX_PHOTO_SIDE_PX = 1024;
 const JPEG_QUALITY = 0.8;
 
-type PhotoPickResult =
-  | { status: 'picked'; jpegBytes: Uint8Array }
-  | { status: 'cancelled' | 'denied' };
+export type PhotoSource = 'gallery' | 'camera';
+
+/** A picked photo is text in memory, so a draft can hold it without a file. */
+export type PhotoPickResult =
+  { status: 'picked'; jpegBase64: string } | { status: 'cancelled' | 'denied' };
 
 export interface PhotoPicker {
-  pickPhoto(source: 'gallery' | 'camera'): Promise<PhotoPickResult>;
+  pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** The result of a `pickPhoto` during which Android destroyed the activity. */
+  recoverPhoto(): Promise<PhotoPickResult>;
 }
 
 /** Encoding the pixels anew drops EXIF data, the location included. */
-async function encodeJpeg(asset: ImagePickerAsset): Promise<Uint8Array> {
-  const image = await ImageManipulator.manipulate(asset.uri)
-    .resize({ width: Math.min(asset.width, MAX_PHOTO_WIDTH_PX) })
+export async function encodeJpeg(
+  sourceUri: string,
+): Promise<{ uri: string; jpegBase64: string }> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // The picker can report a size of 0, so the decoded image is measured.
+  const original = await context.renderAsync();
+  const longerSide = original.width >= original.height ? 'width' : 'height';
+  const resized = await context
+    .resize({ [longerSide]: Math.min(original[longerSide], MAX_PHOTO_SIDE_PX) })
     .renderAsync();
-  const { uri } = await image.saveAsync({
+  const { uri, base64 } = await resized.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
+    base64: true,
   });
-  return new File(uri).bytes();
+  [context, original, resized].forEach(nativeObject => nativeObject.release());
+  if (!base64) {
+    throw new Error('saveAsync returned no base64 data');
+  }
+  return { uri, jpegBase64: base64 };
+}
+
+async function readPickerResult(
+  result: ImagePickerResult,
+): Promise<PhotoPickResult> {
+  if (result.canceled) {
+    return { status: 'cancelled' };
+  }
+  const cacheFile = new File(result.assets[0].uri);
+  try {
+    const { uri, jpegBase64 } = await encodeJpeg(cacheFile.uri);
+    new File(uri).delete();
+    return { status: 'picked', jpegBase64 };
+  } finally {
+    cacheFile.delete();
+  }
 }
 
 export const photoPicker: PhotoPicker = {
   async pickPhoto(source) {
+    // The system's gallery picker needs no permission.
     if (
       source === 'camera' &&
       !(await requestCameraPermissionsAsync()).granted
@@ -40,9 +73,12 @@ export const photoPicker: PhotoPicker = {
     }
     const launchPicker =
       source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const { assets } = await launchPicker({ mediaTypes: 'images' });
-    return assets
-      ? { status: 'picked', jpegBytes: await encodeJpeg(assets[0]) }
+    return readPickerResult(await launchPicker({ mediaTypes: 'images' }));
+  },
+  async recoverPhoto() {
+    const result = await getPendingResultAsync();
+    return result && 'canceled' in result
+      ? readPickerResult(result)
       : { status: 'cancelled' };
   },
 };

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { HorizontalScroll } from '../../../components/HorizontalScroll';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useSheet } from '../../../hooks/useSheet';
 import type { LibraryControls } from '../../hooks/useLibraryControls';
 import { FACET_NAMES, type FacetName } from '../../models/exerciseFilters';
 import type { LibraryResult } from '../../utils/queryLibrary';
@@ -20,13 +21,12 @@ export function FilterChipRow({
 }: FilterChipRowProps): ReactElement {
   const { filters, toggleCollection, clearFacet } = controls;
   const [sheetFacetName, setSheetFacetName] = useState<FacetName>('bodyPart');
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = (): void => setIsSheetVisible(false);
+  const { sheetProps, openSheet } = useSheet();
 
-  function openSheet(facetName: FacetName): void {
+  function openFacet(facetName: FacetName): void {
     Keyboard.dismiss();
     setSheetFacetName(facetName);
-    setIsSheetVisible(true);
+    openSheet();
   }
 
   return (
@@ -47,7 +47,7 @@ export function FilterChipRow({
             key={facetName}
             facetName={facetName}
             selectedOptions={filters[facetName]}
-            onOpen={() => openSheet(facetName)}
+            onOpen={() => openFacet(facetName)}
             onClear={() => clearFacet(facetName)}
           />
         ))}
@@ -64,12 +64,12 @@ export function FilterChipRow({
           onPress={() => toggleCollection('custom')}
         />
       </HorizontalScroll>
-      <Sheet isVisible={isSheetVisible} onClose={closeSheet}>
+      <Sheet {...sheetProps}>
         <FacetPage
           facetName={sheetFacetName}
           controls={controls}
           result={result}
-          onClose={closeSheet}
+          onClose={sheetProps.onClose}
         />
       </Sheet>
     </>

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { exerciseSchema } from './exercise';
+import { METRICS } from './metrics';
+
+/** A custom exercise as the form holds it, before validation. */
+export const exerciseDraftSchema = exerciseSchema.extend({
+  name: z.string(),
+  /** Separated by commas. */
+  aliases: z.string(),
+  /** One step per line. */
+  instructions: z.string(),
+  notes: z.string(),
+  targetMetrics: z.array(z.enum(METRICS)),
+  /** Replaces `photoFileName`. It becomes a file only when the draft is saved. */
+  newPhotoBase64: z.string().nullable(),
+});
+export type ExerciseDraft = z.infer<typeof exerciseDraftSchema>;
+
+/** A message per invalid field, by field name. */
+export type DraftErrors = Partial<Record<string, string>>;
