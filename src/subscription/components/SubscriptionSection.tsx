@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { showToast } from '../../components/toast';
+import { accent, colors } from '../../constants/theme';
+import { useServices } from '../../contexts/ServicesContext';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { useEntitlementActions } from '../hooks/useEntitlement';
+import { PLAN_NAME, STORED_ENTITLEMENT } from '../models/entitlement';
+import {
+  describeEntitlement,
+  isCachedEntitlementActive,
+} from '../utils/entitlementStatus';
+import { PaywallSheet } from './PaywallSheet';
+
+const MANAGEMENT_URL =
+  Platform.OS === 'ios'
+    ? 'https://apps.apple.com/account/subscriptions'
+    : 'https://play.google.com/store/account/subscriptions';
+
+export function SubscriptionSection(): ReactElement {
+  const now = useServices().clock.now();
+  const entitlement = useStoredValue(STORED_ENTITLEMENT);
+  const { restoreSubscription } = useEntitlementActions();
+  const [isPaywallVisible, setIsPaywallVisible] = useState(false);
+  const isActive = isCachedEntitlementActive(entitlement, now);
+
+  return (
+    <Section title="Subscription">
+      <ListCard>
+        <ListRow
+          title={PLAN_NAME}
+          subtitle={describeEntitlement(entitlement, now)}
+          leading={<Icon name="star-four-points" color={accent.color} />}
+          onPress={isActive ? undefined : () => setIsPaywallVisible(true)}
+        />
+        <ListRow
+          title="Restore"
+          leading={<Icon name="restore" />}
+          trailing={null}
+          onPress={async () => {
+            await restoreSubscription();
+            showToast('Subscription restored');
+          }}
+        />
+        {Boolean(entitlement?.expiresAt) && (
+          <ListRow
+            role="link"
+            title="Manage subscription"
+            leading={<Icon name="credit-card-outline" />}
+            trailing={<Icon name="open-in-new" color={colors.secondaryText} />}
+            onPress={() => Linking.openURL(MANAGEMENT_URL)}
+          />
+        )}
+      </ListCard>
+      <PaywallSheet
+        isVisible={isPaywallVisible}
+        onClose={() => setIsPaywallVisible(false)}
+      />
+    </Section>
+  );
+}
