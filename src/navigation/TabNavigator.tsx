@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useExerciseDraftRecovery } from './hooks/useExerciseDraftRecovery';
 import { useImportLinks } from './hooks/useImportLinks';
 import { useReminderNavigation } from './hooks/useReminderNavigation';
 import { useSessionRecovery } from './hooks/useSessionRecovery';
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactElement {
   useSessionRecovery();
   useReminderNavigation();
   useImportLinks();
+  useExerciseDraftRecovery();
 
   return (
     <Tab.Navigator

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { ExerciseDraft } from '../exercises/models/exerciseDraft';
 import type { Metric } from '../exercises/models/metrics';
 import type { LocalDate } from '../utils/localDate';
 import type { Workout } from '../workouts/models/workout';
@@ -52,6 +53,7 @@ export type RootStackParams = {
     exerciseId?: string;
     duplicateOfId?: string;
     initialName?: string;
+    recoveredDraft?: ExerciseDraft;
     requester?: ExerciseRequester;
   };
   /** Runs the current session. Open it with useStartWorkout. */
