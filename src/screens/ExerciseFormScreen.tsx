@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/screen/Screen';
-import { ScreenScrollView } from '../components/screen/ScreenScrollView';
-import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
+import { LoadingState } from '../components/LoadingState';
+import { useExerciseLibrary } from '../exercises/hooks/useExerciseLibrary';
+import type { RootScreenProps } from '../navigation/routes';
+import { ExerciseForm } from './components/ExerciseForm';
 
-export function ExerciseFormScreen(): ReactElement {
-  const navigation = useRootNavigation();
-  return (
-    <Screen title="ExerciseForm" onBack={navigation.goBack}>
-      <ScreenScrollView />
-    </Screen>
+export function ExerciseFormScreen({
+  route,
+}: RootScreenProps<'ExerciseForm'>): ReactElement {
+  const library = useExerciseLibrary();
+  return library ? (
+    <ExerciseForm library={library} {...route.params} />
+  ) : (
+    <LoadingState />
   );
 }
