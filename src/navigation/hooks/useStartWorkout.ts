@@ -1,6 +1,27 @@
+import { useDialogs } from '../../hooks/useDialogs';
+import { useIsSessionInProgress } from '../../timer/hooks/useSessionStore';
+import { useStartSession } from '../../timer/hooks/useStartSession';
 import { useRootNavigation } from './useRootNavigation';
 
+const RETURN_CONFIRMATION = {
+  title: 'A workout is in progress',
+  message: 'End it before you start another.',
+  confirmLabel: 'Return to workout',
+};
+
+/** Starts the saved workout and opens the player. */
 export function useStartWorkout(): (workoutId: string) => Promise<void> {
   const navigation = useRootNavigation();
-  return async () => navigation.navigate('Player');
+  const { confirmAction } = useDialogs();
+  const isSessionInProgress = useIsSessionInProgress();
+  const startSession = useStartSession();
+
+  return async workoutId => {
+    if (!isSessionInProgress) {
+      await startSession(workoutId);
+    } else if (!(await confirmAction(RETURN_CONFIRMATION))) {
+      return;
+    }
+    navigation.navigate('Player', undefined, { pop: true });
+  };
 }
