@@ -3,4 +3,4 @@
  * seeds the built-in exercises only when its stored checksum differs.
  */
 export const CATALOG_CHECKSUM =
-  '0fbf8f652543552117d0225d96bd874d8e5e8b70eb752009570565247b6a1ef9';
+  '17b215293d531b49a602e2a78220f53a22c529df361eee73214816af59790c2b';

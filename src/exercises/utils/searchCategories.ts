@@ -1,4 +1,9 @@
-import type { BodyPart, Discipline, ExerciseType } from '../models/categories';
+import type {
+  BodyPart,
+  Discipline,
+  Equipment,
+  ExerciseType,
+} from '../models/categories';
 import {
   BODY_PART_LABELS,
   DISCIPLINE_LABELS,
@@ -7,23 +12,34 @@ import {
 } from '../models/categoryLabels';
 import type { Exercise } from '../models/exercise';
 
+type Category =
+  BodyPart | Equipment | ExerciseType | Discipline | Exercise['bodyPosition'];
+
 /** What people call a category, besides its label. */
-const EVERYDAY_WORDS: Partial<
-  Record<BodyPart | Discipline | ExerciseType, string>
-> = {
-  back: 'lats traps',
-  shoulders: 'delts',
-  biceps: 'arms',
-  triceps: 'arms',
-  forearms: 'arms',
-  core: 'abs stomach obliques',
-  glutes: 'legs butt bum',
-  quads: 'legs thighs',
-  hamstrings: 'legs thighs',
-  calves: 'legs calf',
-  stretch: 'flexibility',
-  physio: 'physiotherapy rehab',
-  lifting: 'weightlifting',
+const EVERYDAY_WORDS: Partial<Record<Category, string>> = {
+  chest: 'upper body',
+  back: 'upper body, lats, traps',
+  shoulders: 'upper body, delts',
+  biceps: 'upper body, arms',
+  triceps: 'upper body, arms',
+  forearms: 'upper body, arms',
+  core: 'abs, stomach, obliques',
+  glutes: 'lower body, legs, butt, bum',
+  hips: 'lower body',
+  quads: 'lower body, legs, thighs',
+  hamstrings: 'lower body, legs, thighs',
+  calves: 'lower body, legs, calf',
+  cable: 'rope',
+  stretch: 'flexibility, cooldown',
+  mobility: 'warmup',
+  calisthenics: 'bodyweight',
+  physio: 'physiotherapy, rehab',
+  standing: 'standing',
+  kneeling: 'kneeling',
+  seated: 'seated',
+  prone: 'lying',
+  sideLying: 'lying',
+  supine: 'lying',
 };
 
 /** The texts under which `exercise` is found by category. */
@@ -32,14 +48,17 @@ export function listCategoryTexts({
   equipment,
   type,
   discipline,
+  bodyPosition,
 }: Exercise): string[] {
   return [
     ...bodyParts.map(bodyPart => BODY_PART_LABELS[bodyPart]),
     ...bodyParts.map(bodyPart => EVERYDAY_WORDS[bodyPart]),
     ...equipment.map(item => EQUIPMENT_LABELS[item]),
+    ...equipment.map(item => EVERYDAY_WORDS[item]),
     EXERCISE_TYPE_LABELS[type],
     EVERYDAY_WORDS[type],
     discipline && DISCIPLINE_LABELS[discipline],
     discipline && EVERYDAY_WORDS[discipline],
+    EVERYDAY_WORDS[bodyPosition],
   ].filter(text => typeof text === 'string');
 }

@@ -1,3 +1,5 @@
+import type { Exercise } from '../models/exercise';
+
 /** The exercises that most people mean by an ambiguous query, most common first. */
 export const POPULAR_SLUGS = [
   'barbell-bench-press',
@@ -47,3 +49,15 @@ export const POPULAR_SLUGS = [
   'russian-twist',
   'downward-facing-dog',
 ];
+
+const MIN_RARITY = 0.35;
+const RARITY_STEP = 0.01;
+
+const RARITY_BY_SLUG = new Map<Exercise['slug'], number>(
+  POPULAR_SLUGS.map((slug, index) => [slug, MIN_RARITY + index * RARITY_STEP]),
+);
+
+/** A cost factor: lowest for the most popular exercise, 1 for an unlisted one. */
+export function getRarity({ slug }: Exercise): number {
+  return RARITY_BY_SLUG.get(slug) ?? 1;
+}

@@ -1,6 +1,10 @@
 import { replaceSynonyms } from './searchSynonyms';
 import type { Term, Vocabulary } from './searchVocabulary';
-import { createWord, type Word } from './searchWords';
+import { createWord, tokenizeText, type Word } from './searchWords';
+
+const MIN_UNFINISHED_COMPOUND_LENGTH = 5;
+/** Bounds the backtracking in splitCompound. */
+const MAX_COMPOUND_PARTS = 6;
 
 /**
  * Splits `text` into words that are adjacent in indexed titles: "pullups" →
@@ -9,19 +13,25 @@ import { createWord, type Word } from './searchWords';
 function splitCompound(
   terms: Vocabulary['terms'],
   text: string,
-  previousTerm?: Term,
+  leadingTerms: Term[] = [],
 ): Word[] | undefined {
+  const previousTerm = leadingTerms.at(-1);
+  if (previousTerm && canFollow(previousTerm, createWord(text))) {
+    return [...leadingTerms, createWord(text)];
+  }
+  if (leadingTerms.length + 1 === MAX_COMPOUND_PARTS) {
+    return undefined;
+  }
   for (let end = 1; end < text.length; end += 1) {
-    const head = terms.get(text.slice(0, end));
-    if (!head || (previousTerm && !previousTerm.nextTerms.has(head))) {
-      continue;
-    }
-    const tail = createWord(text.slice(end));
-    const tailWords = canFollow(head, tail)
-      ? [tail]
-      : splitCompound(terms, tail.spelling, head);
-    if (tailWords) {
-      return [head, ...tailWords];
+    const term = terms.get(text.slice(0, end));
+    if (term && (!previousTerm || previousTerm.nextTerms.has(term))) {
+      const parts = splitCompound(terms, text.slice(end), [
+        ...leadingTerms,
+        term,
+      ]);
+      if (parts) {
+        return parts;
+      }
     }
   }
   return undefined;
@@ -31,13 +41,15 @@ function canFollow({ nextTerms }: Term, word: Word): boolean {
   return [...nextTerms].some(({ stem }) => stem.startsWith(word.stem));
 }
 
-/** An indexed word is split only into whole words: "curls" is not "curl s". */
 function splitWord({ terms }: Vocabulary, word: Word): Word[] {
-  const parts = splitCompound(terms, word.spelling);
-  const isValid =
-    parts &&
-    (!terms.has(word.stem) || parts.every(({ stem }) => terms.has(stem)));
-  return isValid ? parts : [word];
+  const parts = splitCompound(terms, word.spelling) ?? [word];
+  // "pullu" is an unfinished "pull up", but "curls" is not "curl s".
+  const canBeUnfinished =
+    word.spelling.length >= MIN_UNFINISHED_COMPOUND_LENGTH &&
+    !terms.has(word.stem);
+  return canBeUnfinished || parts.every(({ stem }) => terms.has(stem))
+    ? parts
+    : [word];
 }
 
 /** Joins adjacent words that start an indexed word: "dead li" → "deadli". */
@@ -46,7 +58,8 @@ function joinWords({ termTree }: Vocabulary, words: Word[]): Word[] {
   for (const word of words.slice(1)) {
     const lastIndex = result.length - 1;
     const joined = createWord(result[lastIndex].spelling + word.spelling);
-    if (termTree.atPrefix(joined.stem).size > 0) {
+    const isPluralEnding = joined.stem === result[lastIndex].stem;
+    if (!isPluralEnding && termTree.atPrefix(joined.stem).size > 0) {
       result[lastIndex] = joined;
     } else {
       result.push(word);
@@ -58,8 +71,9 @@ function joinWords({ termTree }: Vocabulary, words: Word[]): Word[] {
 /** The query as typed, and each distinct form with other spacing or synonyms. */
 export function listQueryVariants(
   vocabulary: Vocabulary,
-  words: Word[],
+  query: string,
 ): Word[][] {
+  const words = tokenizeText(query);
   const variants = [
     words,
     replaceSynonyms(words.flatMap(word => splitWord(vocabulary, word))),

@@ -1,107 +1,85 @@
-import { POPULAR_SLUGS } from './searchPopularity';
-import type { WordMatch } from './searchTermLookup';
-import type { SearchEntry, Term } from './searchVocabulary';
+import { groupItems } from '../../utils/collections';
+import type { Exercise } from '../models/exercise';
+import { getRarity } from './searchPopularity';
+import { scoreTitles } from './searchTitleScore';
+import type { SearchEntry } from './searchVocabulary';
+import type { WordMatch } from './searchWordMatches';
 import type { WordRole } from './searchWordRoles';
 
-/** A lower cost ranks higher. One unit is about one letter left untyped. */
 export interface SearchResult {
-  entry: SearchEntry;
+  exercise: Exercise;
+  /** 0 if the query is the name; a higher cost ranks lower. */
   cost: number;
-  /** The part of `cost` that is for query words the entry lacks. */
+  /** The part of `cost` that is for query words which the exercise lacks. */
   missingCost: number;
 }
 
-/** For a query word that the entry has in no title and no category. */
+/** For a query word that is in no title and no category of the entry. */
 const MISSING_WORD_COST: Record<WordRole, number> = {
   keyword: 40,
-  equipment: 24,
+  detail: 22,
+  equipment: 14,
   qualifier: 9,
   stopWord: 0,
 };
 
-/** For a query word that the entry has, but not in the title being scored. */
-const OUTSIDE_TITLE_COST: Record<WordRole, number> = {
-  keyword: 12,
-  equipment: 4,
-  qualifier: 6,
-  stopWord: 0,
-};
+/** Names put modifiers first and the movement last, so a later keyword weighs more. */
+const KEYWORD_POSITION_COST = 3;
 
-/** For a word of the title that the query omits. */
-const MAX_OMITTED_TERM_COST: Record<WordRole, number> = {
-  keyword: 8,
-  equipment: 4,
-  qualifier: 5,
-  stopWord: 1,
-};
-const BASE_OMITTED_TERM_COST = 3;
+const CATEGORY_ONLY_COST = 24;
 
-const ALIAS_COST = 1;
-const WORD_ORDER_COST = 2;
-const CATEGORY_ONLY_COST = 60;
-const MAX_RARITY_COST = 1;
-
-const RARITY_COST_BY_SLUG = new Map<string | null, number>(
-  POPULAR_SLUGS.map((slug, rank) => [slug, rank / POPULAR_SLUGS.length / 2]),
-);
-
-function scoreTitle(title: Term[], matches: WordMatch[]): number {
-  const omittedTerms = title.slice();
-  let cost = 0;
-  let previousIndex = 0;
-  for (const { role, costByTerm } of matches) {
-    let wordCost = Infinity;
-    let termIndex = -1;
-    for (let index = 0; index < omittedTerms.length; index += 1) {
-      const termCost = costByTerm.get(omittedTerms[index]) ?? Infinity;
-      if (termCost < wordCost) {
-        wordCost = termCost;
-        termIndex = index;
-      }
+function scoreMissingWords(entry: SearchEntry, matches: WordMatch[]): number {
+  return matches.reduce((cost, { role, fieldByEntry }, index) => {
+    if (fieldByEntry.has(entry)) {
+      return cost;
     }
-    if (termIndex === -1) {
-      cost += OUTSIDE_TITLE_COST[role];
-    } else {
-      cost += wordCost + (termIndex < previousIndex ? WORD_ORDER_COST : 0);
-      previousIndex = termIndex;
-      omittedTerms.splice(termIndex, 1);
-    }
-  }
-  if (omittedTerms.length === title.length) {
-    return CATEGORY_ONLY_COST;
-  }
-  for (const { role, spelling } of omittedTerms) {
-    cost += Math.min(
-      BASE_OMITTED_TERM_COST + spelling.length,
-      MAX_OMITTED_TERM_COST[role],
-    );
-  }
-  return cost;
+    const positionCost = role === 'keyword' ? index * KEYWORD_POSITION_COST : 0;
+    return cost + MISSING_WORD_COST[role] + positionCost;
+  }, 0);
 }
 
-/** Scores `entry` by its title that is closest to the query. */
-export function scoreEntry(
-  entry: SearchEntry,
+function scorePresentWords(entry: SearchEntry, matches: WordMatch[]): number {
+  const rarity = getRarity(entry.exercise);
+  if (!matches.some(match => match.fieldByEntry.get(entry) === 'title')) {
+    return CATEGORY_ONLY_COST * rarity;
+  }
+  const presentMatches = matches.filter(match => match.fieldByEntry.has(entry));
+  return scoreTitles(entry.titles, presentMatches, rarity);
+}
+
+export function scoreEntries(
+  entries: SearchEntry[],
   matches: WordMatch[],
-): SearchResult {
-  const presentMatches: WordMatch[] = [];
-  let missingCost = 0;
-  for (const match of matches) {
-    if (match.entries.has(entry)) {
-      presentMatches.push(match);
-    } else {
-      missingCost += MISSING_WORD_COST[match.role];
+): SearchResult[] {
+  const results: SearchResult[] = [];
+  let lowestCost = Infinity;
+  for (const entry of entries) {
+    const missingCost = scoreMissingWords(entry, matches);
+    // rankResults would drop any other entry, so its titles are not scored.
+    if (missingCost <= lowestCost) {
+      const cost = missingCost + scorePresentWords(entry, matches);
+      lowestCost = Math.min(lowestCost, cost);
+      results.push({ exercise: entry.exercise, cost, missingCost });
     }
   }
-  const titleCost = entry.titles.reduce(
-    (lowestCost, title, index) =>
-      Math.min(
-        lowestCost,
-        scoreTitle(title, presentMatches) + (index > 0 ? ALIAS_COST : 0),
-      ),
-    Infinity,
+  return results;
+}
+
+/**
+ * Orders `results` by cost, and drops those that lack more of the query than
+ * the best one. Costs repeat, so sorting the distinct ones is cheaper.
+ */
+export function rankResults(results: SearchResult[]): Exercise[] {
+  const groups = [...groupItems(results, ({ cost }) => cost).values()].sort(
+    (first, second) => first[0].cost - second[0].cost,
   );
-  const rarityCost =
-    RARITY_COST_BY_SLUG.get(entry.exercise.slug) ?? MAX_RARITY_COST;
-  return { entry, missingCost, cost: missingCost + titleCost + rarityCost };
+  const exercises = new Set<Exercise>();
+  for (const group of groups) {
+    for (const { exercise, missingCost } of group) {
+      if (missingCost <= groups[0][0].missingCost) {
+        exercises.add(exercise);
+      }
+    }
+  }
+  return [...exercises];
 }

@@ -29,8 +29,8 @@ function computeStem(spelling: string): string {
     return spelling;
   }
   return spelling
-    .replace(/[iy]es?$/, 'y') // flies, flyes → fly
-    .replace(/(ch|sh|ss|x)es?$|([^s])s$/, '$1$2') // crunches, curls
+    .replace(/ye?s?$/, 'ie') // fly, flys, flyes → flie
+    .replace(/(ch|sh|ss|x)es?$|([^s])s$/, '$1$2') // crunches → crunch, flies → flie
     .replace(/([bcdfglmnprst])\1/g, '$1'); // dumbbell, dumbell → dumbel
 }
 
