@@ -141,6 +141,18 @@ describe('searchExercises', () => {
     ]);
   });
 
+  it('does not read a joined name as a typo of another word', () => {
+    expect(searchSlugs('pullups')).not.toContain('ankle-pumps');
+  });
+
+  it('ranks a match in the name above a match in an alias', () => {
+    const slugs = searchSlugs('plank');
+
+    expect(slugs.indexOf('side-plank')).toBeLessThan(
+      slugs.indexOf('renegade-row'),
+    );
+  });
+
   it('matches a single letter against names only', () => {
     expect(searchSlugs('q')).toEqual([
       'quad-foam-roll',

@@ -68,7 +68,21 @@ function joinWords({ termTree }: Vocabulary, words: Word[]): Word[] {
   return result;
 }
 
-/** The query as typed, and each distinct form with other spacing or synonyms. */
+function countUnknownWords(
+  { terms, termTree }: Vocabulary,
+  words: Word[],
+): number {
+  return words.filter(
+    ({ spelling, stem }) =>
+      !terms.has(stem) && termTree.atPrefix(spelling).size === 0,
+  ).length;
+}
+
+/**
+ * The query as typed, and its distinct forms with other spacing or synonyms.
+ * Only those with the fewest unknown words remain, so "pullups" is not also
+ * read as a typo.
+ */
 export function listQueryVariants(
   vocabulary: Vocabulary,
   query: string,
@@ -80,5 +94,13 @@ export function listQueryVariants(
     replaceSynonyms(joinWords(vocabulary, words)),
   ];
   const keys = variants.map(variant => variant.map(({ stem }) => stem).join());
-  return variants.filter((_, index) => keys.indexOf(keys[index]) === index);
+  const unknownCounts = variants.map(variant =>
+    countUnknownWords(vocabulary, variant),
+  );
+  const minUnknownCount = Math.min(...unknownCounts);
+  return variants.filter(
+    (_, index) =>
+      unknownCounts[index] === minUnknownCount &&
+      keys.indexOf(keys[index]) === index,
+  );
 }

@@ -23,6 +23,8 @@ const MAX_OMITTED_TERM_COST: Record<WordRole, number> = {
 
 const WORD_ORDER_COST = 2;
 const ALIAS_COST = 1;
+/** For a name without any query word: "plank" lists the planks before "Plank row". */
+const ALIAS_ONLY_FACTOR = 2;
 
 // This runs for each title of each candidate on every keystroke, without a JIT,
 // so it uses indexed loops and a bit mask instead of allocating.
@@ -80,11 +82,10 @@ export function scoreTitles(
   rarity: number,
 ): number {
   let cost = scoreTitle(titles[0], matches, rarity);
+  const aliasFactor = cost === Infinity ? ALIAS_ONLY_FACTOR : 1;
   for (let index = 1; index < titles.length; index += 1) {
-    cost = Math.min(
-      cost,
-      scoreTitle(titles[index], matches, rarity) + ALIAS_COST,
-    );
+    const aliasCost = scoreTitle(titles[index], matches, rarity) * aliasFactor;
+    cost = Math.min(cost, aliasCost + ALIAS_COST);
   }
   return cost;
 }

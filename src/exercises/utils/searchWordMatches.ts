@@ -32,7 +32,10 @@ function findLiteralTerms(
   isLastWord: boolean,
 ): TermCost[] {
   const { spelling } = word;
-  const canBePrefix = isLastWord || spelling.length >= MIN_ABBREVIATION_LENGTH;
+  const canBePrefix =
+    isLastWord ||
+    (spelling.length >= MIN_ABBREVIATION_LENGTH &&
+      getWordRole(word) === 'keyword');
   return findEqualTerms(vocabulary, word).concat(
     findBaseForms(vocabulary, word),
     canBePrefix ? findCompletions(vocabulary, word) : [],
