@@ -84,7 +84,7 @@ export function scoreTitles(
   let cost = scoreTitle(titles[0], matches, rarity);
   const aliasFactor = cost === Infinity ? ALIAS_ONLY_FACTOR : 1;
   for (let index = 1; index < titles.length; index += 1) {
-    const aliasCost = scoreTitle(titles[index], matches, rarity) * aliasFactor;
+    const aliasCost = scoreTitle(titles[index], matches, rarity * aliasFactor);
     cost = Math.min(cost, aliasCost + ALIAS_COST);
   }
   return cost;
