@@ -37,3 +37,17 @@ export const DEFAULT_CRITERIA: Criteria = {
   equipment: [],
   exerciseTypes: [],
 };
+
+export const STORED_CRITERIA = {
+  key: 'generatorCriteria',
+  schema: criteriaSchema,
+};
+
+/** The `generatorParams` of a generated workout. */
+export const generatorParamsSchema = criteriaSchema.extend({
+  /** Present if no draft was within the duration tolerance. */
+  durationMismatch: z
+    .object({ matchCount: z.int(), estimatedSec: z.int() })
+    .optional(),
+});
+export type GeneratorParams = z.infer<typeof generatorParamsSchema>;

@@ -27,10 +27,11 @@ export interface GenerationRequest extends MatchRequest {
   locksByExerciseId?: ReadonlyMap<string, ExerciseLock>;
 }
 
+export interface GeneratedBlocks {
+  status: 'ok' | 'outsideTolerance';
+  blocks: BlockTemplate[];
+  matchCount: number;
+}
+
 export type GenerationResult =
-  | {
-      status: 'ok' | 'outsideTolerance';
-      blocks: BlockTemplate[];
-      matchCount: number;
-    }
-  | { status: 'notEnoughExercises' };
+  GeneratedBlocks | { status: 'notEnoughExercises' };

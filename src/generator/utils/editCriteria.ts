@@ -12,14 +12,13 @@ export function toggleEquipment(
     : toggleItem(selected, equipment);
 }
 
-/** Full body and the single body parts deselect each other. */
+/** Choosing a single body part deselects full body. */
 export function toggleBodyPart(
   selected: readonly BodyPart[],
   bodyPart: BodyPart,
 ): BodyPart[] {
-  const isFullBody = bodyPart === 'full-body';
   return toggleItem(
-    selected.filter(other => (other === 'full-body') === isFullBody),
+    selected.filter(other => other !== 'full-body'),
     bodyPart,
   );
 }

@@ -1,0 +1,46 @@
+import {
+  BODY_PART_LABELS,
+  DIFFICULTY_LEVEL_LABELS,
+  EQUIPMENT_LABELS,
+  EXERCISE_TYPE_LABELS,
+} from '../../exercises/models/categoryLabels';
+import { DEFAULT_MAX_LEVEL, type Criteria } from '../models/criteria';
+import { findShortcutLabel } from './editCriteria';
+
+/** "Any"; "Bodyweight"; "Bodyweight + 2" */
+function formatSelection(firstLabel: string, count: number): string {
+  if (count === 0) {
+    return 'Any';
+  }
+  return count > 1 ? `${firstLabel} + ${count - 1}` : firstLabel;
+}
+
+export function summarizeBodyParts({ bodyParts }: Criteria): string {
+  return (
+    findShortcutLabel(bodyParts) ??
+    formatSelection(BODY_PART_LABELS[bodyParts[0]], bodyParts.length)
+  );
+}
+
+export function summarizeEquipment({ equipment }: Criteria): string {
+  return formatSelection(EQUIPMENT_LABELS[equipment[0]], equipment.length);
+}
+
+export function summarizeTypes({ exerciseTypes }: Criteria): string {
+  return formatSelection(
+    EXERCISE_TYPE_LABELS[exerciseTypes[0]],
+    exerciseTypes.length,
+  );
+}
+
+export function summarizeOptions(criteria: Criteria): string {
+  const levelLabel =
+    DIFFICULTY_LEVEL_LABELS[criteria.maxLevel ?? DEFAULT_MAX_LEVEL];
+  const enabledOptions = [
+    criteria.discipline,
+    criteria.excludesJumping,
+    criteria.includesWarmUp,
+    criteria.includesCoolDown,
+  ].filter(Boolean);
+  return formatSelection(levelLabel, 1 + enabledOptions.length);
+}
