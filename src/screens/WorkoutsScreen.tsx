@@ -7,7 +7,8 @@ import { IconButton } from '../components/IconButton';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/screen/Screen';
 import { ScreenList } from '../components/screen/ScreenList';
-import { spacing } from '../constants/theme';
+import { accent, spacing } from '../constants/theme';
+import { GenerateSheet } from '../generator/components/GenerateSheet';
 import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
 import { useWorkoutEditorNavigation } from '../navigation/hooks/useWorkoutEditorNavigation';
 import { DraftNotices } from '../workouts/components/DraftNotices';
@@ -19,6 +20,7 @@ export function WorkoutsScreen(): ReactElement {
   const { openNewWorkout, openDraft } = useWorkoutEditorNavigation();
   const [searchText, setSearchText] = useState('');
   const { items, loadNextPage } = useWorkoutSummaries({ searchText });
+  const [isGenerateVisible, setIsGenerateVisible] = useState(false);
 
   const emptyState = searchText ? (
     <EmptyState
@@ -33,6 +35,12 @@ export function WorkoutsScreen(): ReactElement {
       message="Build your own from the exercise library, or have one generated to fit your time and equipment."
     >
       <Button icon="plus" label="New" onPress={() => openNewWorkout()} />
+      <Button
+        variant="tinted"
+        icon="star-four-points"
+        label="Generate"
+        onPress={() => setIsGenerateVisible(true)}
+      />
     </EmptyState>
   );
 
@@ -46,6 +54,12 @@ export function WorkoutsScreen(): ReactElement {
             icon="tray-arrow-down"
             label="Import code"
             onPress={() => navigation.navigate('ImportWorkout', {})}
+          />
+          <IconButton
+            icon="star-four-points"
+            iconColor={accent.color}
+            label="Generate workout"
+            onPress={() => setIsGenerateVisible(true)}
           />
           <IconButton
             variant="accent"
@@ -76,6 +90,11 @@ export function WorkoutsScreen(): ReactElement {
           </>
         }
         ListEmptyComponent={items ? emptyState : <LoadingState />}
+      />
+      <GenerateSheet
+        isVisible={isGenerateVisible}
+        onClose={() => setIsGenerateVisible(false)}
+        onGenerated={openDraft}
       />
     </Screen>
   );

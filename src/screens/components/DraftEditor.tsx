@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button';
@@ -10,17 +10,40 @@ import { useLastResults } from '../../logs/hooks/useExerciseHistory';
 import { useRootNavigation } from '../../navigation/hooks/useRootNavigation';
 import { WorkoutEditor } from '../../workouts/components/editor/WorkoutEditor';
 import { useDraft } from '../../workouts/hooks/draftStore';
+import type { EditorDependencies } from '../../workouts/hooks/EditorContext';
 import { useDraftAutosave } from '../../workouts/hooks/useDraftAutosave';
 import { listExerciseIds } from '../../workouts/utils/blockIds';
 import { useDraftExercisePicker } from '../hooks/useDraftExercisePicker';
 import { useEditorCommands } from '../hooks/useEditorCommands';
 
+type Command = () => Promise<void>;
+
+interface DraftEditorProps extends Pick<
+  EditorDependencies,
+  'ItemButtons' | 'getItemMenuOptions'
+> {
+  library: ExerciseLibrary;
+  notice?: ReactNode;
+  renderFooter?: (onSave: Command, onStart: Command) => ReactElement;
+}
+
+function renderSaveAndStart(onSave: Command, onStart: Command): ReactElement {
+  return (
+    <EqualColumns>
+      <Button variant="secondary" label="Save" onPress={onSave} />
+      <Button icon="play" label="Start" onPress={onStart} />
+    </EqualColumns>
+  );
+}
+
 /** The workout editor, joined to the library, the logs and the other screens. */
 export function DraftEditor({
   library,
-}: {
-  library: ExerciseLibrary;
-}): ReactElement {
+  ItemButtons,
+  getItemMenuOptions,
+  notice,
+  renderFooter = renderSaveAndStart,
+}: DraftEditorProps): ReactElement {
   const navigation = useRootNavigation();
   const name = useDraft(draft => draft.workout.name);
   const exerciseIds = useDraft(
@@ -37,8 +60,22 @@ export function DraftEditor({
     navigation.navigate('ExerciseDetail', { exerciseId, isReadOnly: true }),
   );
   const dependencies = useMemo(
-    () => ({ getExercise, lastResults, onReplaceExercise, onOpenExercise }),
-    [getExercise, lastResults, onReplaceExercise, onOpenExercise],
+    () => ({
+      getExercise,
+      lastResults,
+      onReplaceExercise,
+      onOpenExercise,
+      ItemButtons,
+      getItemMenuOptions,
+    }),
+    [
+      getExercise,
+      lastResults,
+      onReplaceExercise,
+      onOpenExercise,
+      ItemButtons,
+      getItemMenuOptions,
+    ],
   );
 
   return (
@@ -65,20 +102,12 @@ export function DraftEditor({
           />
         </>
       }
-      footer={
-        <EqualColumns>
-          <Button
-            variant="secondary"
-            label="Save"
-            onPress={commands.saveAndClose}
-          />
-          <Button icon="play" label="Start" onPress={commands.saveAndStart} />
-        </EqualColumns>
-      }
+      footer={renderFooter(commands.saveAndClose, commands.saveAndStart)}
     >
       <WorkoutEditor
         dependencies={dependencies}
         onAddExercise={pickNewExercises}
+        notice={notice}
       />
     </Screen>
   );
