@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useEntitlementRefresh } from '../subscription/hooks/useEntitlement';
 import { useExerciseDraftRecovery } from './hooks/useExerciseDraftRecovery';
 import { useImportLinks } from './hooks/useImportLinks';
 import { useReminderNavigation } from './hooks/useReminderNavigation';
@@ -14,11 +15,12 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-/** Always mounted, so it also hosts the hooks that open screens unprompted. */
+/** Always mounted, so it also hosts the hooks that run unprompted. */
 export function TabNavigator(): ReactElement {
   useSessionRecovery();
   useReminderNavigation();
   useImportLinks();
+  useEntitlementRefresh();
   useExerciseDraftRecovery();
 
   return (
