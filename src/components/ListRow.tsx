@@ -47,7 +47,7 @@ export function ListRow({
         {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
       </View>
       {value !== undefined && (
-        <Caption variant="callout" numberOfLines={1} style={styles.value}>
+        <Caption variant="callout" numberOfLines={1} style={styles.valueText}>
           {value}
         </Caption>
       )}
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm + spacing.xxs,
   },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  valueText: { maxWidth: '45%' },
 });
