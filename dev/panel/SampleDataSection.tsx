@@ -6,7 +6,7 @@ import { openDatabase } from '../../src/database/database';
 import { insertSampleData } from '../sampleData/insertSampleData';
 import type { PanelProps } from './panelProps';
 
-const SAMPLE_SIZE = { workoutCount: 4, setLogCount: 1650 };
+const SAMPLE_SIZE = { workoutCount: 4, setLogCount: 1628 };
 
 export function SampleDataSection({
   services,

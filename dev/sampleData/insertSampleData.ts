@@ -1,13 +1,24 @@
 import type { Queryable } from '../../src/database/database';
 import { insertRows } from '../../src/database/insertRows';
 import { sessions, setLogs } from '../../src/database/schema/logs';
+import type { Metric } from '../../src/exercises/models/metrics';
 import { recomputeRecords } from '../../src/logs/repositories/recordRepository';
+import { setTracked } from '../../src/logs/repositories/trackedExerciseRepository';
 import type { Workout } from '../../src/workouts/models/workout';
 import { saveWorkout } from '../../src/workouts/repositories/workoutRepository';
 import { listExerciseIds } from '../../src/workouts/utils/blockIds';
 import { createSampleHistory } from './sampleHistory';
 import { createSampleRandom } from './sampleRandom';
-import { createSampleWorkouts } from './sampleWorkouts';
+import { createSampleWorkouts, EXERCISE_IDS_BY_SLUG } from './sampleWorkouts';
+
+const TRACKED_METRICS_BY_SLUG: Record<string, Metric> = {
+  'assisted-pull-up': 'weight',
+  'barbell-back-squat': 'weight',
+  'barbell-bench-press': 'weight',
+  plank: 'time',
+  'push-up': 'reps',
+  'rowing-machine': 'distance',
+};
 
 interface SampleDataOptions {
   now: number;
@@ -18,7 +29,7 @@ interface SampleDataOptions {
   seed?: number;
 }
 
-/** Inserts workouts, their history and its records. Returns the workouts. */
+/** Inserts workouts, their history and tracked exercises. Returns the workouts. */
 export async function insertSampleData(
   transaction: Queryable,
   { now, workoutCount, setLogCount, seed = 1 }: SampleDataOptions,
@@ -43,5 +54,9 @@ export async function insertSampleData(
     transaction,
     listExerciseIds(workouts.flatMap(workout => workout.blocks)),
   );
+  for (const [slug, metric] of Object.entries(TRACKED_METRICS_BY_SLUG)) {
+    const exerciseId = EXERCISE_IDS_BY_SLUG[slug];
+    await setTracked(transaction, { exerciseId, metric }, true);
+  }
   return workouts;
 }

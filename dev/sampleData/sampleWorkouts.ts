@@ -13,6 +13,10 @@ type SampleBlock = [
   targetsBySlug: Record<string, Partial<SetTarget>>,
 ];
 
+export const EXERCISE_IDS_BY_SLUG: Record<string, string> = Object.fromEntries(
+  loadBuiltInExercises().map(({ slug, id }) => [slug, id]),
+);
+
 // prettier-ignore
 const BLOCKS_BY_WORKOUT_NAME: Record<string, SampleBlock[]> = {
   'Leg day': [
@@ -55,10 +59,11 @@ const BLOCKS_BY_WORKOUT_NAME: Record<string, SampleBlock[]> = {
   ],
 };
 
-function toBlockTemplate(
-  [kind, roundCount, targetsBySlug]: SampleBlock,
-  exerciseIdsBySlug: Record<string, string>,
-): BlockTemplate {
+function toBlockTemplate([
+  kind,
+  roundCount,
+  targetsBySlug,
+]: SampleBlock): BlockTemplate {
   const isCircuit = kind === 'circuit';
   return {
     kind,
@@ -66,7 +71,7 @@ function toBlockTemplate(
     rounds: isCircuit ? roundCount : 1,
     restAfterBlockSec: 0,
     items: Object.entries(targetsBySlug).map(([slug, target]) => ({
-      exerciseId: exerciseIdsBySlug[slug],
+      exerciseId: EXERCISE_IDS_BY_SLUG[slug],
       sets: Array.from({ length: isCircuit ? 1 : roundCount }, () =>
         setTargetSchema.parse({ restSec: 0, ...target }),
       ),
@@ -80,13 +85,10 @@ export function createSampleWorkouts(
   now: number,
   createId: () => string,
 ): Workout[] {
-  const exerciseIdsBySlug = Object.fromEntries(
-    loadBuiltInExercises().map(({ slug, id }) => [slug, id]),
-  );
   const templates = Object.entries(BLOCKS_BY_WORKOUT_NAME).map(
     ([name, blocks]) => ({
       name,
-      blocks: blocks.map(block => toBlockTemplate(block, exerciseIdsBySlug)),
+      blocks: blocks.map(toBlockTemplate),
     }),
   );
   return Array.from({ length: workoutCount }, (_, index) => {

@@ -18,14 +18,11 @@ export function SessionHeader({
   return (
     <View style={styles.header}>
       {firstLog && (
-        <View
-          aria-hidden
-          style={[
-            styles.picture,
-            !firstLog.exercise.photoFileName && styles.illustration,
-          ]}
-        >
-          <ExercisePicture exercise={firstLog.exercise} />
+        <View aria-hidden style={styles.picture}>
+          <ExercisePicture
+            exercise={firstLog.exercise}
+            illustrationMargin={spacing.sm}
+          />
         </View>
       )}
       <View style={styles.text}>
@@ -50,6 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: accent.tint,
   },
-  illustration: { padding: spacing.sm },
   text: { flex: 1 },
 });

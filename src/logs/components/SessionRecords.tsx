@@ -5,10 +5,9 @@ import { Section } from '../../components/Section';
 import { metricColors } from '../../constants/theme';
 import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
 import type { Metric } from '../../exercises/models/metrics';
-import { toMetricQuantity } from '../../exercises/utils/metricFormat';
 import { useSettings } from '../../settings/hooks/useSettings';
-import { joinQuantity } from '../../utils/formatDuration';
 import type { SessionDetail } from '../models/session';
+import { formatResult } from '../utils/chartText';
 import { MetricFigure } from './MetricFigure';
 
 interface SessionRecordsProps {
@@ -32,7 +31,7 @@ export function SessionRecords({
           <ListRow
             key={`${exercise.id}/${metric}`}
             title={exercise.name}
-            subtitle={`Was ${joinQuantity(toMetricQuantity(metric, previousValue, units))}`}
+            subtitle={`Was ${formatResult(metric, previousValue, units)}`}
             leading={<ExerciseThumbnail exercise={exercise} />}
             trailing={
               <MetricFigure

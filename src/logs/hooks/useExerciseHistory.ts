@@ -3,11 +3,9 @@ import { removeDuplicates } from '../../utils/collections';
 import type { DatedRecord, DatedSet } from '../models/personalRecord';
 import { listBests } from '../repositories/recordRepository';
 import {
-  listExerciseIdsTrainedSince,
   listLatestSets,
+  listRecentExerciseIds,
 } from '../repositories/setLogRepository';
-
-const RECENT_EXERCISE_COUNT = 30;
 
 /** Maps each logged exercise to its sets in its latest completed session. */
 export function useLastResults(
@@ -38,9 +36,6 @@ export function useRecentExerciseIds(): string[] | undefined {
   return useDatabaseQuery({
     key: ['recentExerciseIds'],
     entities: ['sessions'],
-    read: async database => {
-      const exerciseIds = await listExerciseIdsTrainedSince(database, 0);
-      return exerciseIds.slice(0, RECENT_EXERCISE_COUNT);
-    },
+    read: listRecentExerciseIds,
   });
 }

@@ -7,6 +7,7 @@ import {
   usePagedDatabaseQuery,
   type PagedResult,
 } from '../../hooks/usePagedDatabaseQuery';
+import { SESSION_PAGE_SIZE } from '../models/pageSizes';
 import type { SessionDetail, SessionSummary } from '../models/session';
 import {
   completeSession,
@@ -15,8 +16,6 @@ import {
   updateSessionNotes,
 } from '../repositories/sessionRepository';
 import { listSessionSummaries } from '../repositories/sessionSummaryRepository';
-
-const SESSION_PAGE_SIZE = 30;
 
 export function useSessionSummaries(): PagedResult<SessionSummary> {
   return usePagedDatabaseQuery({

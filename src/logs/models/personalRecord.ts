@@ -13,6 +13,8 @@ import type { LocalDate } from '../../utils/localDate';
 /** The fields of an exercise that decide which of its results is the best. */
 export type RecordRules = Pick<Exercise, 'id' | 'targetMetrics' | 'isAssisted'>;
 
+export type LoggedExercise = ExerciseSummary & RecordRules;
+
 /** A set log with the start of its session. */
 export interface DatedSet extends SetValues {
   id: string;
@@ -49,3 +51,13 @@ export const trackedExerciseSchema = z.object({
   metric: z.enum(METRICS),
 });
 export type TrackedExercise = z.infer<typeof trackedExerciseSchema>;
+
+/** What a row of the PR tab shows. */
+export interface TrackedExerciseSummary {
+  exercise: LoggedExercise;
+  metric: Metric;
+  /** Null until the metric has a result. */
+  best: DatedRecord | null;
+  /** The best of each recent session, oldest first. */
+  trend: number[];
+}

@@ -3,7 +3,7 @@ import type { ExerciseSummary } from '../../exercises/models/exercise';
 import { setValuesSchema } from '../../exercises/models/metrics';
 import { localDateSchema } from '../../utils/localDate';
 import { nameSchema, notesSchema } from '../../utils/textSchemas';
-import type { FlaggedRecord, RecordRules } from './personalRecord';
+import type { FlaggedRecord, LoggedExercise } from './personalRecord';
 
 export const sessionSchema = z.object({
   id: z.uuid(),
@@ -60,7 +60,7 @@ export interface SessionSummary extends Pick<
 }
 
 export interface ExerciseLog {
-  exercise: ExerciseSummary & RecordRules;
+  exercise: LoggedExercise;
   sets: SetLog[];
 }
 

@@ -6,22 +6,28 @@ import { exercises } from '../../database/schema/exercises';
 import { personalRecords, sessions } from '../../database/schema/logs';
 import { EXERCISE_SUMMARY_COLUMNS } from '../../exercises/repositories/exerciseRepository';
 import { groupItems, removeDuplicates } from '../../utils/collections';
-import type { DatedRecord, PersonalRecord } from '../models/personalRecord';
-import type { ExerciseLog, Session, SetLog } from '../models/session';
+import type {
+  DatedRecord,
+  LoggedExercise,
+  PersonalRecord,
+} from '../models/personalRecord';
+import type { Session, SetLog } from '../models/session';
 import { findRecords } from '../utils/findRecords';
 import { listExerciseSets } from './setLogRepository';
+
+export const LOGGED_EXERCISE_COLUMNS = {
+  ...EXERCISE_SUMMARY_COLUMNS,
+  targetMetrics: exercises.targetMetrics,
+  isAssisted: exercises.isAssisted,
+};
 
 /** `exerciseIds` may contain duplicates. */
 export async function listLoggedExercises(
   database: Queryable,
   exerciseIds: readonly string[],
-): Promise<ExerciseLog['exercise'][]> {
+): Promise<LoggedExercise[]> {
   return database
-    .select({
-      ...EXERCISE_SUMMARY_COLUMNS,
-      targetMetrics: exercises.targetMetrics,
-      isAssisted: exercises.isAssisted,
-    })
+    .select(LOGGED_EXERCISE_COLUMNS)
     .from(exercises)
     .where(inArray(exercises.id, removeDuplicates(exerciseIds)));
 }

@@ -19,6 +19,7 @@ import type { DatedSet } from '../models/personalRecord';
 import type { SetLog } from '../models/session';
 
 const WEIGHT_LOOKUP_SESSION_COUNT = 5;
+const RECENT_EXERCISE_COUNT = 30;
 
 const SET_VALUE_COLUMNS = {
   reps: setLogs.reps,
@@ -125,6 +126,14 @@ export async function listExerciseIdsTrainedSince(
     .where(gte(lastCompletedAt, since))
     .orderBy(desc(lastCompletedAt));
   return rows.map(row => row.id);
+}
+
+/** The most recently logged exercises, latest first. Includes deleted ones. */
+export async function listRecentExerciseIds(
+  database: Queryable,
+): Promise<string[]> {
+  const exerciseIds = await listExerciseIdsTrainedSince(database, 0);
+  return exerciseIds.slice(0, RECENT_EXERCISE_COUNT);
 }
 
 export async function listSessionSetLogs(

@@ -1,6 +1,10 @@
 import { METRICS } from '../../exercises/models/metrics';
 import { groupItems, sumBy } from '../../utils/collections';
-import type { FlaggedRecord, PersonalRecord } from '../models/personalRecord';
+import type {
+  FlaggedRecord,
+  LoggedExercise,
+  PersonalRecord,
+} from '../models/personalRecord';
 import type {
   ExerciseLog,
   Session,
@@ -29,7 +33,7 @@ function listFlaggedRecords(
 /** `setLogs` are in session order, and each of `exercises` has at least one. */
 export function buildSessionDetail(
   session: Session,
-  exercises: readonly ExerciseLog['exercise'][],
+  exercises: readonly LoggedExercise[],
   setLogs: readonly SetLog[],
   records: readonly PersonalRecord[],
 ): SessionDetail {
