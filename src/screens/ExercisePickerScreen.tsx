@@ -1,11 +1,15 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { IconButton } from '../components/IconButton';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/screen/Screen';
-import { ExerciseGrid } from '../exercises/components/grid/ExerciseGrid';
+import {
+  ExerciseGrid,
+  type ExerciseGridRef,
+} from '../exercises/components/grid/ExerciseGrid';
 import { SelectionFooter } from '../exercises/components/grid/SelectionFooter';
 import { SortButton } from '../exercises/components/grid/SortButton';
 import { useLibraryControls } from '../exercises/hooks/useLibraryControls';
+import { useDiscardGuard } from '../navigation/hooks/useDiscardGuard';
 import {
   createReturnAction,
   useExerciseRequester,
@@ -23,6 +27,8 @@ export function ExercisePickerScreen({
   const source = useExerciseGridSource();
   const controls = useLibraryControls();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const gridRef = useRef<ExerciseGridRef>(null);
+  const disableGuard = useDiscardGuard(selectedIds.length > 0);
 
   const returnExercises = useCallback(
     (...exerciseIds: string[]) => {
@@ -77,14 +83,19 @@ export function ExercisePickerScreen({
           <SelectionFooter
             exercises={selectedIds.map(source.library.getExercise)}
             onDeselect={toggleExercise}
-            onConfirm={() => returnExercises(...selectedIds)}
+            onConfirm={() => {
+              disableGuard();
+              returnExercises(...selectedIds);
+            }}
           />
         )
       }
     >
       {source ? (
         <ExerciseGrid
+          ref={gridRef}
           source={source}
+          isSearchPinned
           controls={controls}
           similarToExerciseId={similarToExerciseId}
           selectedIds={isMultiple ? selectedIds : undefined}

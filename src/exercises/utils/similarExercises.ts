@@ -6,10 +6,13 @@ const MAX_SIMILAR_COUNT = 10;
 const WEIGHTS = {
   movementPattern: 10,
   movementGroup: 2,
-  primaryBodyParts: 8,
+  mainBodyPart: 4,
+  primaryBodyParts: 4,
   allBodyParts: 3,
-  type: 5,
-  equipment: 1,
+  type: 6,
+  equipment: 2,
+  discipline: 2,
+  difficultyLevel: 1,
   bodyPosition: 0.5,
 };
 
@@ -47,11 +50,14 @@ function listAllBodyParts(exercise: Exercise): string[] {
 function scoreSimilarity(a: Exercise, b: Exercise): number {
   return (
     scoreMovement(a, b) +
+    WEIGHTS.mainBodyPart * Number(b.bodyParts.includes(a.bodyParts[0])) +
     WEIGHTS.primaryBodyParts * measureOverlap(a.bodyParts, b.bodyParts) +
     WEIGHTS.allBodyParts *
       measureOverlap(listAllBodyParts(a), listAllBodyParts(b)) +
     WEIGHTS.type * Number(a.type === b.type) +
     WEIGHTS.equipment * measureOverlap(a.equipment, b.equipment) +
+    WEIGHTS.discipline * Number(a.discipline === b.discipline) +
+    WEIGHTS.difficultyLevel * Number(a.difficultyLevel === b.difficultyLevel) +
     WEIGHTS.bodyPosition * Number(a.bodyPosition === b.bodyPosition)
   );
 }

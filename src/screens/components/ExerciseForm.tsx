@@ -74,6 +74,10 @@ export function ExerciseForm({
   }
 
   async function submitForm(): Promise<void> {
+    // The screen stays mounted while it closes, and can get a second tap.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const exercise = form.validateDraft();
     const { newPhotoBase64, photoFileName } = form.draft;
     await saveExercise(exercise, newPhotoBase64);

@@ -1,5 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../components/fields/SearchField';
 import { ScreenList } from '../../../components/screen/ScreenList';
@@ -17,67 +17,89 @@ import { ResultBar } from './ResultBar';
 export type ExerciseGridRef = FlashListRef<GridRow>;
 
 interface ExerciseGridProps extends GridContentOptions, TileInteractionProps {
+  ref: RefObject<ExerciseGridRef | null>;
+  /** Keeps the search field above the list instead of scrolling with it. */
+  isSearchPinned?: boolean;
   onCreate: (initialName?: string) => void;
-  ref?: Ref<ExerciseGridRef>;
 }
 
 /** The search field, the filters and the tiles of the library and the picker. */
 export function ExerciseGrid({
+  ref,
+  isSearchPinned = false,
   selectedIds,
   onPressExercise,
   onOpenDetail,
   onCreate,
-  ref,
   ...contentOptions
 }: ExerciseGridProps): ReactElement {
   const { controls, source } = contentOptions;
   const { result, rows, newName, prepareSearch } =
     useGridContent(contentOptions);
-  const matchCount = result.matches.length;
   const resultActions = { controls, newName, onCreate };
 
-  return (
-    <ScreenList
-      ref={ref}
-      data={rows}
-      keyExtractor={row => row.key}
-      getItemType={row => row.kind}
-      renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && item.kind === 'header' && styles.firstHeader,
-          ]}
-        >
-          <ExerciseGridRow
-            row={item}
-            favoriteIds={source.favoriteIds}
-            selectedIds={selectedIds}
-            onPressExercise={onPressExercise}
-            onOpenDetail={onOpenDetail}
-          />
-        </View>
-      )}
-      header={
-        <>
-          <SearchField
-            label="Search exercises"
-            text={controls.searchText}
-            onChangeText={controls.changeSearchText}
-            onFocus={prepareSearch}
-          />
-          <FilterChipRow controls={controls} result={result} />
-          {rows.length > 0 && (
-            <ResultBar matchCount={matchCount} {...resultActions} />
-          )}
-        </>
-      }
-      ListEmptyComponent={<NoMatches {...resultActions} />}
+  useEffect(() => {
+    ref.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [ref, controls.searchText, controls.sortOrder]);
+
+  function renderRow({
+    item,
+    index,
+  }: ListRenderItemInfo<GridRow>): ReactElement {
+    const isFirstHeader = index === 0 && item.kind === 'header';
+    return (
+      <View style={[styles.row, isFirstHeader && styles.firstHeader]}>
+        <ExerciseGridRow
+          row={item}
+          favoriteIds={source.favoriteIds}
+          selectedIds={selectedIds}
+          onPressExercise={onPressExercise}
+          onOpenDetail={onOpenDetail}
+        />
+      </View>
+    );
+  }
+
+  const searchField = (
+    <SearchField
+      label="Search exercises"
+      text={controls.searchText}
+      onChangeText={controls.changeSearchText}
+      onFocus={prepareSearch}
     />
+  );
+  return (
+    <>
+      {isSearchPinned && <View style={styles.pinned}>{searchField}</View>}
+      <ScreenList
+        ref={ref}
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        renderItem={renderRow}
+        header={
+          <>
+            {!isSearchPinned && searchField}
+            <FilterChipRow controls={controls} result={result} />
+            {rows.length > 0 && (
+              <ResultBar
+                matchCount={result.matches.length}
+                {...resultActions}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={<NoMatches {...resultActions} />}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  pinned: {
+    paddingHorizontal: spacing.screenMargin,
+    paddingBottom: spacing.sm,
+  },
   row: { paddingBottom: spacing.sm },
   firstHeader: { marginTop: -spacing.sm },
 });
