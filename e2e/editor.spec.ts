@@ -7,6 +7,8 @@ import {
 } from './support/workoutActions';
 
 const DRAG_STEP_COUNT = 20;
+/** A release in motion starts a fling, which would swallow the next tap. */
+const HOLD_STEP_COUNT = 10;
 
 /** Moves one finger from the centre of `locator`, one step per frame. */
 async function dragByTouch(
@@ -17,8 +19,8 @@ async function dragByTouch(
   await locator.tap({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
   const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
-    const progress = step / DRAG_STEP_COUNT;
+  for (let step = 0; step <= DRAG_STEP_COUNT + HOLD_STEP_COUNT; step++) {
+    const progress = Math.min(step / DRAG_STEP_COUNT, 1);
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints: [

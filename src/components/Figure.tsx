@@ -16,16 +16,16 @@ export function Figure({
   color,
   size = 'small',
 }: FigureProps): ReactElement {
-  const fontSizes = figureSizes[size];
+  const { value: valueSize, unit: unitSize } = figureSizes[size];
   return (
     <Text
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={size === 'hero' ? 1 : MAX_FONT_SCALE}
-      style={[styles.figure, { color, fontSize: fontSizes.value }]}
+      style={[styles.figure, { color, fontSize: valueSize }]}
     >
       {value}
-      {unit ? <Text style={{ fontSize: fontSizes.unit }}> {unit}</Text> : null}
+      {unit ? <Text style={{ fontSize: unitSize }}> {unit}</Text> : null}
     </Text>
   );
 }

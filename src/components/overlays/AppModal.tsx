@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { colors } from '../../constants/theme';
 
 /** Overshoots slightly before it settles. */
 const SPRING_UP = {
@@ -54,6 +55,7 @@ export function AppModal({
       isVisible={isVisible}
       onBackButtonPress={onClose}
       backdropTransitionOutTiming={animation.animationOutTiming}
+      customBackdrop={<View style={styles.backdrop} />}
       useNativeDriver
       statusBarTranslucent
       style={styles.modal}
@@ -76,6 +78,7 @@ export function AppModal({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.background },
   modal: { margin: 0 },
   bottom: { flex: 1, justifyContent: 'flex-end' },
   center: { flex: 1, justifyContent: 'center' },

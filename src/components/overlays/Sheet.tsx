@@ -18,7 +18,8 @@ export function Sheet({
     <AppModal placement="bottom" {...lifecycleProps}>
       <SheetFrame isFullHeight={isFullHeight}>{children}</SheetFrame>
       <DialogHost />
-      <ToastHost />
+      {/* While the sheet closes, toasts go to the host below it. */}
+      {lifecycleProps.isVisible && <ToastHost />}
     </AppModal>
   );
 }

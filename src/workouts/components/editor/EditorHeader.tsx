@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
-import { TextField } from '../../../components/fields/TextField';
-import { accent, colors, spacing, textStyles } from '../../../constants/theme';
+import { FieldError } from '../../../components/fields/FieldError';
+import { TitleField } from '../../../components/fields/TitleField';
+import { accent, spacing } from '../../../constants/theme';
 import { nameSchema } from '../../../utils/textSchemas';
 import { useDraft } from '../../hooks/draftStore';
 import { listExerciseIds } from '../../utils/blockIds';
@@ -20,23 +21,17 @@ export function EditorHeader(): ReactElement {
   return (
     <View>
       <View style={styles.titleRow}>
-        <View style={styles.nameField}>
-          <TextField
-            label="Workout name"
-            isLabelHidden
-            placeholder="Workout name"
-            returnKeyType="done"
-            value={name}
-            onChangeText={text => editWorkout({ name: text })}
-            error={hasFailedSave || name !== '' ? nameError : undefined}
-            style={styles.nameInput}
-          />
-        </View>
+        <TitleField
+          label="Workout name"
+          text={name}
+          onChangeText={text => editWorkout({ name: text })}
+        />
         <ColorTagPicker
           selectedTag={color}
           onSelect={colorTag => editWorkout({ color: colorTag })}
         />
       </View>
+      {(hasFailedSave || name !== '') && <FieldError message={nameError} />}
       <View style={styles.totalsRow}>
         <WorkoutTotals
           durationSec={estimateDurationSec(blocks)}
@@ -52,17 +47,6 @@ export function EditorHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', gap: spacing.sm },
-  nameField: { flex: 1 },
-  nameInput: {
-    ...textStyles.title,
-    lineHeight: undefined,
-    paddingHorizontal: 0,
-    paddingVertical: 0,
-    borderRadius: 0,
-    borderWidth: 0,
-    borderBottomWidth: 1,
-    backgroundColor: colors.transparent,
-  },
   totalsRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
