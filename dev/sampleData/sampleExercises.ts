@@ -1,8 +1,7 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { MAX_NAME_LENGTH } from '../../src/constants/limits';
 import type { Exercise } from '../../src/exercises/models/exercise';
 import { loadBuiltInExercises } from '../../src/exercises/utils/builtInExercises';
+import { createSampleRandom } from './sampleRandom';
 
 const SEED = 2027;
 const CREATED_AT = Date.UTC(2022, 0, 1);
@@ -22,15 +21,11 @@ const SUFFIXES = [
   ' (warm-up)', ' 21s', ' 3-1-1',
 ];
 
-function createSampleId(index: number): string {
-  return `5a3b1e00-0000-4000-8000-${index.toString(16).padStart(12, '0')}`;
-}
-
 /** Custom variants of built-in exercises, with distinct names. Deterministic. */
 export function createSampleExercises(count: number): Exercise[] {
-  const generator = xoroshiro128plus(SEED);
+  const { drawInteger, createId } = createSampleRandom(SEED);
   const pickItem = <Item>(items: readonly Item[]): Item =>
-    items[uniformInt(generator, 0, items.length - 1)];
+    items[drawInteger(0, items.length - 1)];
   const builtInExercises = loadBuiltInExercises();
 
   const sourcesByName = new Map<string, Exercise>();
@@ -44,7 +39,7 @@ export function createSampleExercises(count: number): Exercise[] {
 
   return [...sourcesByName].map(([name, source], index) => ({
     ...source,
-    id: createSampleId(index),
+    id: createId(),
     name,
     aliases: [],
     slug: null,
@@ -53,4 +48,11 @@ export function createSampleExercises(count: number): Exercise[] {
     illustrationSlug: index % 2 === 0 ? source.illustrationSlug : null,
     createdAt: CREATED_AT + index,
   }));
+}
+
+/** The built-in exercises, filled up to `exerciseCount` with custom ones. */
+export function createSampleLibrary(exerciseCount: number): Exercise[] {
+  const builtInExercises = loadBuiltInExercises();
+  const customCount = exerciseCount - builtInExercises.length;
+  return [...builtInExercises, ...createSampleExercises(customCount)];
 }

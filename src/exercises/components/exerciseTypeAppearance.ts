@@ -10,5 +10,5 @@ export const EXERCISE_TYPE_APPEARANCE: Record<
   cardio: { ...palette.pink, icon: 'run-fast' },
   stretch: { ...palette.teal, icon: 'yoga' },
   mobility: { ...palette.blue, icon: 'gymnastics' },
-  plyometric: { ...palette.orange, icon: 'jump-rope' },
+  plyometric: { ...palette.orange, icon: 'human-handsup' },
 };

@@ -24,6 +24,9 @@ import { useSettings } from '../../settings/hooks/useSettings';
 import { formatDay } from '../../utils/formatDate';
 import { toLocalDate } from '../../utils/localDate';
 
+/** "3 × 10" fits half the card at the large size; "3 × 8–10" does not. */
+const MAX_LARGE_FIGURE_LENGTH = 6;
+
 interface ExerciseResultsProps {
   exerciseId: string;
   /** Without it, the card cannot be pressed. */
@@ -59,6 +62,8 @@ export function ExerciseResults({
   const best = selectMainBest(bests);
   const last = summarizeResult(lastSets, units);
   const lastDay = formatDay(lastSets[0].localDate, 'short', today);
+  const size =
+    last.quantity.value.length > MAX_LARGE_FIGURE_LENGTH ? 'medium' : 'large';
   const card = (
     <Card>
       <EqualColumns>
@@ -66,6 +71,7 @@ export function ExerciseResults({
           <>
             <Statistic
               label="Best"
+              size={size}
               color={metricColors[best.metric].color}
               {...toMetricQuantity(best.metric, best.value, units)}
             />
@@ -75,6 +81,7 @@ export function ExerciseResults({
         <>
           <Statistic
             label="Last time"
+            size={size}
             color={metricColors[last.metric].color}
             {...last.quantity}
           />

@@ -9,7 +9,7 @@ import { ExerciseAnimation } from '../ExerciseAnimation';
 import { listKeyPoses } from '../keyPoses';
 import { KeyPoseRow } from './KeyPoseRow';
 
-const ASPECT_RATIO = 1.4;
+const ASPECT_RATIO = 1.3;
 
 interface ExerciseHeroProps {
   exercise: ExerciseSummary;
@@ -32,10 +32,7 @@ export function ExerciseHero({
         accessible
         role="img"
         aria-label={`Picture of ${exercise.name}`}
-        style={[
-          styles.frame,
-          exercise.photoFileName !== null && styles.photoFrame,
-        ]}
+        style={styles.frame}
       >
         {poses.length < 2 ? (
           <ExerciseAnimation exercise={exercise} />
@@ -70,8 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: colors.card,
   },
-  // A square crops portrait and landscape photos equally little.
-  photoFrame: { aspectRatio: 1 },
   indicator: {
     position: 'absolute',
     right: spacing.md,

@@ -54,14 +54,16 @@ export function PhotoField({
           <Button
             variant="secondary"
             icon="image-outline"
-            label="Choose photo"
+            label="Gallery"
+            accessibleName="Choose photo from gallery"
             isDisabled={isPicking}
             onPress={() => pickPhoto('gallery')}
           />
           <Button
             variant="secondary"
             icon="camera-outline"
-            label="Take photo"
+            label="Camera"
+            accessibleName="Take photo with camera"
             isDisabled={isPicking}
             onPress={() => pickPhoto('camera')}
           />

@@ -1,10 +1,20 @@
 import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { HorizontalScroll } from '../../../components/HorizontalScroll';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import {
+  accent,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../../../constants/theme';
 import { formatCount } from '../../../utils/formatNumber';
 import type { ExerciseSummary } from '../../models/exercise';
+import { ExerciseThumbnail } from '../ExerciseThumbnail';
 
 interface SelectionFooterProps {
   /** In the order of selection. */
@@ -35,15 +45,25 @@ export function SelectionFooter({
         ref={scrollRef}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
       >
-        {exercises.map(({ id, name }, index) => (
-          <Chip
-            key={id}
-            role="button"
-            label={`${index + 1}. ${name}`}
-            accessibleName={`Deselect ${name}, number ${index + 1}`}
-            trailingIcon="close"
-            onPress={() => onDeselect(id)}
-          />
+        {exercises.map((exercise, index) => (
+          <Touchable
+            key={exercise.id}
+            aria-label={`Deselect ${exercise.name}, number ${index + 1}`}
+            onPress={() => onDeselect(exercise.id)}
+            style={styles.item}
+          >
+            <ExerciseThumbnail exercise={exercise} size={sizes.touchTarget} />
+            <View style={styles.markers}>
+              <AppText variant="captionStrong" color={accent.color}>
+                {index + 1}
+              </AppText>
+              <Icon
+                name="close"
+                size={sizes.iconSmall}
+                color={colors.secondaryText}
+              />
+            </View>
+          </Touchable>
         ))}
       </HorizontalScroll>
       <Button
@@ -53,3 +73,13 @@ export function SelectionFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.field,
+    backgroundColor: colors.card,
+  },
+  markers: { alignItems: 'center', paddingHorizontal: spacing.xs },
+});
