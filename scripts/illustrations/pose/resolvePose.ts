@@ -18,7 +18,9 @@ const NEUTRAL_TRUNK: Required<TrunkPose> = {
   headYawDeg: 0,
   headPitchDeg: 0,
   headRollDeg: 0,
+  neckPitchDeg: 0,
   shoulderElevationCm: 0,
+  shoulderProtractionCm: 0,
   isBodyStraight: false,
 };
 

@@ -59,7 +59,11 @@ export interface TrunkPose {
   headYawDeg?: number;
   headPitchDeg?: number;
   headRollDeg?: number;
+  /** Positive moves the head forward without rotating it. */
+  neckPitchDeg?: number;
   shoulderElevationCm?: number;
+  /** Positive moves both shoulders forward, negative retracts them. */
+  shoulderProtractionCm?: number;
   /** Makes the solver keep the ankles in line with the trunk. */
   isBodyStraight?: boolean;
 }
