@@ -34,7 +34,6 @@ export function AdjacentSetRow({
         label="Workout time"
         getSeconds={getActiveDurationSec}
         color={metricColors.time.color}
-        size="medium"
       />
     </View>
   );

@@ -12,6 +12,7 @@ import type { PlayerAction } from '../models/player';
 import { getStepDurationMs } from '../utils/playerTime';
 import { findCorrectableSet, findSet } from '../utils/stepQueries';
 import { AdjacentSetRow } from './AdjacentSetRow';
+import { EditedSetRow } from './EditedSetRow';
 import type { PlayerProps } from './playerProps';
 import { SetFields } from './SetFields';
 import { StepButtons } from './StepButtons';
@@ -49,7 +50,12 @@ export function ControlPanel({
   const marginBottom = Math.max(isTyping ? 0 : insets.bottom, spacing.md);
   return (
     <Card style={[styles.panel, { marginBottom }]}>
-      {!isTyping && (
+      {isTyping && editedSet ? (
+        <EditedSetRow
+          player={player}
+          exerciseName={getExercise(editedSet.exerciseId).name}
+        />
+      ) : (
         <AdjacentSetRow player={player} getExercise={getExercise} />
       )}
       {editedSet && (

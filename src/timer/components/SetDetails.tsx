@@ -10,6 +10,7 @@ import type { Exercise } from '../../exercises/models/exercise';
 import type { SetValues } from '../../exercises/models/metrics';
 import { formatSets, summarizeSets } from '../../exercises/utils/metricFormat';
 import { useSettings } from '../../settings/hooks/useSettings';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
 
@@ -31,6 +32,8 @@ export function SetDetails({
 }: SetDetailsProps): ReactElement {
   const units = useSettings();
   const title = isUpcoming ? `Next: ${exercise.name}` : exercise.name;
+  const isTitleSmall =
+    useIsWindowShort() || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.details}>
       <Touchable
@@ -39,7 +42,7 @@ export function SetDetails({
         style={styles.titleButton}
       >
         <AppText
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+          variant={isTitleSmall ? 'section' : 'title'}
           isCentered
           numberOfLines={2}
           style={styles.title}

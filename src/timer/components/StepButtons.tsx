@@ -38,7 +38,8 @@ export function StepButtons({
     <EqualColumns>
       <Button
         label={`+${REST_EXTENSION_SEC} s`}
-        variant="secondary"
+        icon="timer-outline"
+        variant="tinted"
         isCompact
         onPress={() => onAction({ type: 'extendRest' })}
       />

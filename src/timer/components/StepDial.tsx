@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../components/AppText';
-import {
-  accent,
-  colors,
-  metricColors,
-  radii,
-  spacing,
-} from '../../constants/theme';
+import { accent, colors, metricColors, radii } from '../../constants/theme';
 import { ExerciseAnimation } from '../../exercises/components/ExerciseAnimation';
 import type { Exercise } from '../../exercises/models/exercise';
 import type { Player } from '../models/player';
-import { getStepClockSec, getStepDurationMs } from '../utils/playerTime';
+import {
+  DIAL_LABEL_HEIGHT,
+  getDialLayout,
+  MIN_DIAL_HEIGHT,
+} from '../utils/dialLayout';
+import { getStepClockSec } from '../utils/playerTime';
+import { getStepClockLabel } from '../utils/stepLabels';
 import { getCurrentStep } from '../utils/stepQueries';
 import { PlayerClock } from './PlayerClock';
 import { StepRing } from './StepRing';
@@ -27,10 +27,7 @@ const APPEARANCES = {
   },
 };
 
-/** The clock with its label. */
-const CLOCK_HEIGHT = 128;
-const MIN_CLOCK_WIDTH = 184;
-const MIN_STACKED_RING_SIZE = 168;
+const INITIAL_LAYOUT = getDialLayout(320, 320);
 const STROKE_TO_SIZE_RATIO = 0.05;
 const PICTURE_INSET_TO_SIZE_RATIO = 0.12;
 
@@ -41,27 +38,26 @@ interface StepDialProps {
 
 /** The ring around the picture, above the clock or, if short of height, beside it. */
 export function StepDial({ player, exercise }: StepDialProps): ReactElement {
-  const [{ width, height }, setArea] = useState({
-    width: MIN_STACKED_RING_SIZE,
-    height: MIN_STACKED_RING_SIZE + CLOCK_HEIGHT,
-  });
-  const isStacked = height - CLOCK_HEIGHT >= MIN_STACKED_RING_SIZE;
-  const size = isStacked
-    ? Math.min(width, height - CLOCK_HEIGHT)
-    : Math.min(height, width - MIN_CLOCK_WIDTH);
-  const strokeWidth = size * STROKE_TO_SIZE_RATIO;
+  const [layout, setLayout] = useState(INITIAL_LAYOUT);
+  const { isStacked, ringSize } = layout;
+  const strokeWidth = ringSize * STROKE_TO_SIZE_RATIO;
   const pictureStyle = exercise.photoFileName
     ? [styles.photo, { margin: 2 * strokeWidth }]
-    : { margin: size * PICTURE_INSET_TO_SIZE_RATIO };
+    : { margin: ringSize * PICTURE_INSET_TO_SIZE_RATIO };
   const isPaused = player.pausedAt !== null;
   const { label, ...colorPair } =
     APPEARANCES[isPaused ? 'paused' : getCurrentStep(player).kind];
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    // A screen that is covered by another can measure as empty.
+    if (width > 0) {
+      setLayout(getDialLayout(width, height));
+    }
+  }
+
   return (
-    <View
-      style={styles.area}
-      onLayout={event => setArea(event.nativeEvent.layout)}
-    >
+    <View style={styles.area} onLayout={handleLayout}>
       <View style={[styles.dial, !isStacked && styles.row]}>
         <View aria-hidden>
           <View style={[StyleSheet.absoluteFill, pictureStyle]}>
@@ -69,27 +65,26 @@ export function StepDial({ player, exercise }: StepDialProps): ReactElement {
           </View>
           <StepRing
             key={player.transitionCount}
-            size={size}
+            size={ringSize}
             strokeWidth={strokeWidth}
             colorPair={colorPair}
           />
         </View>
         <View style={[styles.clock, !isStacked && styles.clockInRow]}>
-          {label !== null && (
-            <AppText variant="section" color={colorPair.color}>
-              {label}
-            </AppText>
-          )}
-          <View style={styles.digits}>
-            <PlayerClock
-              label={
-                getStepDurationMs(player) === null ? 'Set time' : 'Time left'
-              }
-              getSeconds={getStepClockSec}
-              color={colorPair.color}
-              size="hero"
-            />
+          <View style={isStacked && styles.label}>
+            {label !== null && (
+              <AppText variant="section" color={colorPair.color}>
+                {label}
+              </AppText>
+            )}
           </View>
+          <PlayerClock
+            label={getStepClockLabel(player)}
+            getSeconds={getStepClockSec}
+            color={colorPair.color}
+            maxFontSize={layout.clockFontSize}
+            maxWidth={layout.clockWidth}
+          />
         </View>
       </View>
     </View>
@@ -97,7 +92,7 @@ export function StepDial({ player, exercise }: StepDialProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: CLOCK_HEIGHT },
+  area: { flexGrow: 1, minHeight: MIN_DIAL_HEIGHT },
   // Out of the flow, so that its size does not affect the measured area.
   dial: {
     ...StyleSheet.absoluteFill,
@@ -106,16 +101,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row' },
   photo: { overflow: 'hidden', borderRadius: radii.pill },
-  clock: {
-    height: CLOCK_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  clockInRow: { flex: 1, justifyContent: 'center' },
-  // Removes the empty space that the font has above and below its digits.
-  digits: {
-    maxWidth: '100%',
-    marginTop: -spacing.xl,
-    marginBottom: -spacing.lg,
-  },
+  clock: { alignItems: 'center' },
+  clockInRow: { flex: 1 },
+  label: { height: DIAL_LABEL_HEIGHT, justifyContent: 'flex-end' },
 });

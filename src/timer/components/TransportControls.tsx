@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import type { PlayerAction } from '../models/player';
 
-const MIN_TALL_WINDOW_HEIGHT = 760;
 const BUTTON_SIZES = {
   large: { center: 88, side: 70 },
   small: { center: 52, side: 48 },
@@ -21,9 +21,9 @@ export function TransportControls({
   isSecondary,
   onAction,
 }: TransportControlsProps): ReactElement {
-  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort();
   const { center, side } =
-    BUTTON_SIZES[isWindowTall && !isSecondary ? 'large' : 'small'];
+    BUTTON_SIZES[isWindowShort || isSecondary ? 'small' : 'large'];
   return (
     <View style={styles.row}>
       <IconButton

@@ -13,22 +13,47 @@ import {
 } from '../utils/backupNotifications';
 import { reportDeviceError } from './reportDeviceError';
 
-/** Leaves `expected` as the only scheduled notifications of the timer. */
-export async function replaceBackupNotifications(
+/** Cancels every notification of the timer except `keptIds`. */
+export async function cancelBackupNotifications(
   notifications: Notifications,
-  expected: readonly LocalNotification[],
+  keptIds: readonly string[] = [],
 ): Promise<void> {
   for (const id of await notifications.listScheduledIds()) {
-    const isExpected = expected.some(notification => notification.id === id);
-    if (id.startsWith(NOTIFICATION_ID_PREFIX) && !isExpected) {
+    if (id.startsWith(NOTIFICATION_ID_PREFIX) && !keptIds.includes(id)) {
       await notifications.cancelNotification(id);
     }
   }
-  if ((await notifications.getPermission()) === 'granted') {
-    for (const notification of expected) {
-      await notifications.scheduleNotification(notification);
+}
+
+/** Returns a function that leaves exactly `expected` scheduled, in call order. */
+function createScheduler(
+  notifications: Notifications,
+): (expected: LocalNotification[]) => void {
+  const mutex = new Mutex();
+  let scheduled: LocalNotification[] = [];
+
+  const isMissing = ({ id, body }: LocalNotification): boolean =>
+    !scheduled.some(other => other.id === id && other.body === body);
+
+  async function replaceScheduled(
+    expected: LocalNotification[],
+  ): Promise<void> {
+    const expectedIds = expected.map(({ id }) => id);
+    scheduled = scheduled.filter(({ id }) => expectedIds.includes(id));
+    await cancelBackupNotifications(notifications, expectedIds);
+    if ((await notifications.getPermission()) === 'granted') {
+      for (const notification of expected.filter(isMissing)) {
+        await notifications.scheduleNotification(notification);
+      }
+      scheduled = expected;
     }
   }
+
+  return expected => {
+    mutex
+      .runExclusive(() => replaceScheduled(expected))
+      .catch(reportDeviceError);
+  };
 }
 
 export function useBackupNotifications(
@@ -36,18 +61,15 @@ export function useBackupNotifications(
   { getExercise, units }: CueContext,
 ): void {
   const { notifications } = useServices();
-  const [scheduleInOrder] = useState(() => {
-    const mutex = new Mutex();
-    return (expected: LocalNotification[]): void => {
-      mutex
-        .runExclusive(() => replaceBackupNotifications(notifications, expected))
-        .catch(reportDeviceError);
-    };
-  });
+  const [scheduleNotifications] = useState(() =>
+    createScheduler(notifications),
+  );
 
   useEffect(() => {
-    scheduleInOrder(listBackupNotifications(player, { getExercise, units }));
-  }, [getExercise, player, scheduleInOrder, units]);
+    scheduleNotifications(
+      listBackupNotifications(player, { getExercise, units }),
+    );
+  }, [getExercise, player, scheduleNotifications, units]);
 
-  useEffect(() => () => scheduleInOrder([]), [scheduleInOrder]);
+  useEffect(() => () => scheduleNotifications([]), [scheduleNotifications]);
 }

@@ -1,6 +1,6 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { reportDeviceError } from './reportDeviceError';
-import { replaceBackupNotifications } from './useBackupNotifications';
+import { cancelBackupNotifications } from './useBackupNotifications';
 import { useSessionDialogs } from './useSessionDialogs';
 import { useSessionActions } from './useSessionStore';
 
@@ -15,7 +15,7 @@ export function useRecoverSession(): () => Promise<boolean> {
     if (!session) {
       return false;
     }
-    replaceBackupNotifications(notifications, []).catch(reportDeviceError);
+    cancelBackupNotifications(notifications).catch(reportDeviceError);
     speech.prepareEngine().catch(reportDeviceError);
     await showRecoveryDialog(session);
     return true;

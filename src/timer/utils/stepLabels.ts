@@ -1,5 +1,6 @@
 import { BLOCK_PHASE_LABELS } from '../../workouts/models/block';
 import type { Player, SetStep } from '../models/player';
+import { getStepDurationMs } from './playerTime';
 import {
   findNextSet,
   findPreviousSet,
@@ -18,7 +19,11 @@ export function getRoundLabel(player: Player): string {
   return `${noun} ${roundIndex + 1} of ${roundCount}`;
 }
 
-/** During a rest, the set before it. Otherwise the next set, if there is one. */
+export function getStepClockLabel(player: Player): string {
+  return getStepDurationMs(player) === null ? 'Set time' : 'Time left';
+}
+
+/** During a rest, the set before it. Otherwise the one after the displayed set. */
 export function getAdjacentSet(player: Player): {
   set: SetStep;
   label: string;
@@ -28,8 +33,12 @@ export function getAdjacentSet(player: Player): {
     const isLogged = findResult(player, previousSet) !== undefined;
     return { set: previousSet, label: isLogged ? 'Logged' : 'Skipped' };
   }
-  const nextSet = findNextSet(player);
-  return nextSet
-    ? { set: nextSet, label: 'Next' }
-    : { set: getDisplayedSet(player), label: 'Final set' };
+  const displayedSet = getDisplayedSet(player);
+  const stepIndex = player.steps.indexOf(displayedSet);
+  const followingSet = findNextSet({ ...player, stepIndex });
+  if (!followingSet) {
+    return { set: displayedSet, label: 'Final set' };
+  }
+  const label = stepIndex === player.stepIndex ? 'Next' : 'Then';
+  return { set: followingSet, label };
 }
