@@ -7,7 +7,6 @@ import {
   getAngleDeg,
   rotateVector,
 } from '../geometry/math';
-
 import type { Scene } from '../render/scene';
 import type { Leg } from '../skeleton/leg';
 import type { Limb } from '../skeleton/limb';

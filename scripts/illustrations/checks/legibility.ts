@@ -1,6 +1,7 @@
 // Checks that the images show the muscles, the head and a visible movement.
 import type { Vector3 } from 'three';
 import type { PoseRender } from '../render/renderExercise';
+import { getSoleFrame } from '../skeleton/leg';
 import type { Skeleton } from '../skeleton/skeleton';
 import { checkMinimum, type Finding } from './limits';
 
@@ -29,5 +30,6 @@ export function checkJointTravel(
 
 function listJoints({ head, pelvis, arms, legs }: Skeleton): Vector3[] {
   const joints = [...arms, ...legs].flatMap(limb => [limb.middle, limb.end]);
-  return [head.position, pelvis.position, ...joints];
+  const soles = legs.map(leg => getSoleFrame(leg).position);
+  return [head.position, pelvis.position, ...joints, ...soles];
 }

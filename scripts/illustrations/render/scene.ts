@@ -1,7 +1,6 @@
 import { createBody, type Body, type BodyPart } from '../body/body';
 import { resolvePose } from '../pose/resolvePose';
 import type { Highlight, KeyPose, PosedExercise } from '../pose/types';
-
 import type { PropPart } from '../props/types';
 import { solveSkeleton, type Skeleton } from '../skeleton/skeleton';
 
