@@ -140,6 +140,7 @@ export const CABLE_PULL_POSES: PosedExercise[] = [
         rightArm: { targetCm: [23, 64, 7], poleDirection: [0.2, -0.2, -1] },
       },
     ],
+    thumbnailPoseIndex: 0,
   },
   {
     slug: 'face-pull',

@@ -100,8 +100,8 @@ export const CABLE_TORSO_POSES: PosedExercise[] = [
     sharedPose: {
       arms: {
         space: 'local',
-        targetCm: [13, 20, 15],
-        poleDirection: [0.1, -1, 0.6],
+        targetCm: [15, 22, 8],
+        poleDirection: [0.1, -0.4, 1],
       },
     },
     keyPoses: [

@@ -24,7 +24,7 @@ const RAISED_SEAT: Pose = {
   legs: { poleDirection: [0, 1, 0] },
 };
 const KNEES_TOGETHER: LegPose = {
-  upperDirection: [0.14, 0.04, 1],
+  upperDirection: [0.2, 0.04, 1],
   lowerDirection: [0, -1, 0.1],
   plantarFlexionDeg: 4,
 };
@@ -52,7 +52,7 @@ export const LEG_ISOLATION_POSES: PosedExercise[] = [
   {
     slug: 'seated-leg-curl',
     basePose: 'seated',
-    camera: { yawDeg: 80, pitchDeg: -3 },
+    camera: { yawDeg: 100, pitchDeg: -2 },
     primaryMuscles: ['hamstrings'],
     props: [createSeatedLegCurlMachine()],
     sharedPose: RAISED_SEAT,
@@ -142,7 +142,7 @@ export const LEG_ISOLATION_POSES: PosedExercise[] = [
   {
     slug: 'machine-hip-adduction',
     basePose: 'seated',
-    camera: { yawDeg: 16, pitchDeg: 26 },
+    camera: { yawDeg: 30, pitchDeg: 28 },
     primaryMuscles: ['adductors'],
     props: [createAdductionMachine()],
     sharedPose: RAISED_SEAT,

@@ -29,6 +29,7 @@ export const LEG_PRESS_POSES: PosedExercise[] = [
       { legs: { targetCm: [16, 124, 51.5] } },
       { legs: { targetCm: [16, 104.5, 32] } },
     ],
+    thumbnailPoseIndex: 0,
   },
   {
     slug: 'single-leg-press',

@@ -24,12 +24,18 @@ import { createWeightStack } from './weightStack';
 
 const CAM_RADIUS_CM = 9;
 const ROLLER_OFFSET_CM = { front: 9, back: -9.5 };
-const BOTH_LEGS = { centerXCm: 0, halfLengthCm: 21 };
+
+interface ShinLeverOptions {
+  surface: keyof typeof ROLLER_OFFSET_CM;
+  camXCm: number;
+  rollerXCm?: number;
+  rollerHalfLengthCm?: number;
+}
 
 export function createLegExtensionMachine(): Prop {
   return skeleton => [
     ...createSeatedStation(skeleton, 48),
-    ...createShinLever(skeleton.legs[0], 'front'),
+    ...createShinLever(skeleton.legs[0], { surface: 'front', camXCm: 25 }),
   ];
 }
 
@@ -42,12 +48,12 @@ export function createSeatedLegCurlMachine(): Prop {
     );
     return [
       ...createSeatedStation(skeleton, 30),
-      ...createShinLever(leg, 'back'),
+      ...createShinLever(leg, { surface: 'back', camXCm: -26 }),
       createRoller(thighRoller),
       createFrameTube([
         thighRoller,
-        thighRoller.clone().setX(26),
-        leg.middle.clone().setX(26),
+        thighRoller.clone().setX(-26),
+        leg.middle.clone().setX(-26),
       ]),
     ];
   };
@@ -65,7 +71,7 @@ export function createLyingLegCurlMachine(): Prop {
       { centerCm: [0, 19, 12.5], halfSizeCm: [19, 20, 3.5] },
       centerFrame(getBoneFrame(leg, 'upper')),
     ),
-    ...createShinLever(leg, 'back'),
+    ...createShinLever(leg, { surface: 'back', camXCm: 25 }),
     ...arms.flatMap(arm => [
       createHandle(arm),
       createFrameTube([getHandleEnd(arm, 'littleFinger'), [0, 30, 24]], 2),
@@ -87,7 +93,12 @@ export function createStandingLegCurlMachine(): Prop {
     createRoller(
       transformPoint(centerFrame(getBoneFrame(leg, 'upper')), [0, 29, 14]),
     ),
-    ...createShinLever(leg, 'back', { centerXCm: -14, halfLengthCm: 10 }),
+    ...createShinLever(leg, {
+      surface: 'back',
+      camXCm: -28,
+      rollerXCm: -14,
+      rollerHalfLengthCm: 10,
+    }),
     ...arms.flatMap(arm => [
       createHandle(arm),
       createLever([getHandleEnd(arm, 'thumb'), arm.grip.clone().setX(0)]),
@@ -110,17 +121,16 @@ function createSeatedStation(
 
 function createShinLever(
   leg: Leg,
-  surface: keyof typeof ROLLER_OFFSET_CM,
-  { centerXCm, halfLengthCm } = BOTH_LEGS,
+  { surface, camXCm, rollerXCm = 0, rollerHalfLengthCm = 21 }: ShinLeverOptions,
 ): PropPart[] {
   const roller = transformPoint(getBoneFrame(leg, 'lower'), [
     0,
     36,
     ROLLER_OFFSET_CM[surface],
-  ]).setX(centerXCm);
-  const cam = leg.middle.clone().setX(centerXCm + halfLengthCm + 4);
+  ]).setX(rollerXCm);
+  const cam = leg.middle.clone().setX(camXCm);
   return [
-    createRoller(roller, halfLengthCm),
+    createRoller(roller, rollerHalfLengthCm),
     createLever([cam, roller.clone().setX(cam.x), roller]),
     createPlate(cam, CAM_RADIUS_CM),
     createColumn(cam),
