@@ -12,6 +12,12 @@ function toErrorResponse(
   if (error instanceof ApiError) {
     return { error: error.errorCode, message: error.message };
   }
+  if (error.validationContext === 'params') {
+    return {
+      error: 'notFound',
+      message: 'The code or id in the path is malformed',
+    };
+  }
   if (error.validation) {
     const [{ instancePath, message }] = error.validation;
     return {

@@ -24,13 +24,20 @@ export async function startServer(
     lastCleanup = runCleanup();
   }, CLEANUP_INTERVAL_MS);
 
+  // Otherwise a request in progress delays the exit by the keep-alive timeout.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) {
+      reply.header('connection', 'close');
+    }
+  });
   app.addHook('onClose', async () => {
     clearInterval(cleanupTimer);
     await lastCleanup;
     await context.store.close();
   });
+  // Under npm, Ctrl-C delivers SIGINT twice.
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => app.close());
+    process.on(signal, () => app.close());
   }
   const address = await app.listen({
     host: context.settings.HOST,

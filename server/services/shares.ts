@@ -19,7 +19,7 @@ export function createUnknownCodeError(): ApiError {
   return new ApiError('notFound', 'code is unknown or revoked');
 }
 
-function createShareCode(): string {
+export function createShareCode(): string {
   return Array.from(
     { length: SHARE_CODE_LENGTH },
     () => SHARE_CODE_ALPHABET[randomInt(SHARE_CODE_ALPHABET.length)],
