@@ -32,6 +32,13 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(server|services)/'],
+      // The illustration renderer imports three, which is an ES module.
+      moduleNameMapper: {
+        '^three$': '<rootDir>/node_modules/three/build/three.core.js',
+      },
+      transformIgnorePatterns: ['node_modules/(?!three/)'],
+      // Looking a global up through the sandbox slows numeric code severalfold.
+      sandboxInjectedGlobals: ['Math'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
