@@ -95,6 +95,18 @@ CREATE TABLE `tracked_exercises` (
 	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `schedules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`workout_id` text NOT NULL,
+	`start_date` text NOT NULL,
+	`repeat` text NOT NULL,
+	`weekdays` text NOT NULL,
+	`time_of_day` text NOT NULL,
+	`remind` integer NOT NULL,
+	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `schedules_by_workout` ON `schedules` (`workout_id`);--> statement-breakpoint
 CREATE TABLE `workout_shares` (
 	`workout_id` text PRIMARY KEY NOT NULL,
 	`code` text NOT NULL,
