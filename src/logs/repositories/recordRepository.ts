@@ -108,7 +108,7 @@ export async function recomputeRecords(
 }
 
 /**
- * Stores the records of a new session, whose `setLogs` are already inserted.
+ * Stores the records among `setLogs`, which have just been inserted.
  * It reads an exercise's history only if the session precedes one of its bests.
  */
 export async function addSessionRecords(

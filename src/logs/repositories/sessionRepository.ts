@@ -11,7 +11,7 @@ import {
   listSessionRecords,
   recomputeRecords,
 } from './recordRepository';
-import { deleteSessionSetLogs, listSessionSetLogs } from './setLogRepository';
+import { listSessionSetLogs } from './setLogRepository';
 
 export const IS_COMPLETED = eq(sessions.state, 'completed');
 
@@ -51,6 +51,18 @@ export async function saveSession(
 }
 
 /**
+ * The exercises in which a session set a baseline or a record. Removing its sets
+ * changes the records of no other exercise.
+ */
+async function listRecordExerciseIds(
+  database: Queryable,
+  sessionId: string,
+): Promise<string[]> {
+  const records = await listSessionRecords(database, sessionId);
+  return records.map(record => record.exerciseId);
+}
+
+/**
  * Stores `session` as completed, with `sets` in place of any that it had, and
  * updates the records. It serves the timer, edits and back-dated sessions.
  */
@@ -59,33 +71,25 @@ export async function completeSession(
   session: Session,
   sets: readonly SetLog[],
 ): Promise<void> {
+  const staleIds = await listRecordExerciseIds(transaction, session.id);
   await saveSession(transaction, { ...session, state: 'completed' });
-  const previousExerciseIds = await deleteSessionSetLogs(
-    transaction,
-    session.id,
-  );
+  await transaction.delete(setLogs).where(eq(setLogs.sessionId, session.id));
   await insertRows(transaction, setLogs, sets);
-  if (previousExerciseIds.length === 0) {
-    await addSessionRecords(transaction, session, sets);
-  } else {
-    await recomputeRecords(transaction, [
-      ...previousExerciseIds,
-      ...sets.map(set => set.exerciseId),
-    ]);
-  }
+  await recomputeRecords(transaction, staleIds);
+  await addSessionRecords(
+    transaction,
+    session,
+    sets.filter(set => !staleIds.includes(set.exerciseId)),
+  );
 }
 
 export async function deleteSession(
   transaction: Queryable,
   sessionId: string,
 ): Promise<void> {
-  const records = await listSessionRecords(transaction, sessionId);
+  const staleIds = await listRecordExerciseIds(transaction, sessionId);
   await transaction.delete(sessions).where(eq(sessions.id, sessionId));
-  // Sets that were neither a baseline nor a record affect no other record.
-  await recomputeRecords(
-    transaction,
-    records.map(record => record.exerciseId),
-  );
+  await recomputeRecords(transaction, staleIds);
 }
 
 /** Blank `notes` are stored as null. */

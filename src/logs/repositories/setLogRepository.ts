@@ -146,15 +146,3 @@ export async function listSessionSetLogs(
     .where(eq(setLogs.sessionId, sessionId))
     .orderBy(setLogs.sequenceIndex);
 }
-
-/** Returns the exercise id of each deleted set. The sets' records cascade. */
-export async function deleteSessionSetLogs(
-  transaction: Queryable,
-  sessionId: string,
-): Promise<string[]> {
-  const rows = await transaction
-    .delete(setLogs)
-    .where(eq(setLogs.sessionId, sessionId))
-    .returning({ exerciseId: setLogs.exerciseId });
-  return rows.map(row => row.exerciseId);
-}

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { toLocalDate } from '../../utils/localDate';
 import { nameSchema, notesSchema } from '../../utils/textSchemas';
 import type { DraftErrors, SessionDraft } from '../models/sessionDraft';
@@ -13,9 +14,10 @@ export function validateDraft(
   if (nameError && (isSubmitted || draft.workoutName.trim() !== '')) {
     errors.workoutName = nameError.issues[0].message;
   }
-  if (draft.startedAt > now && draft.localDate > toLocalDate(now)) {
+  const isInFuture = startOfMinute(draft.startedAt).getTime() > now;
+  if (isInFuture && draft.localDate > toLocalDate(now)) {
     errors.localDate = 'Choose today or an earlier day';
-  } else if (draft.startedAt > now) {
+  } else if (isInFuture) {
     errors.startedAt = 'Choose a time that has passed';
   }
   if (isSubmitted && draft.exercises.length === 0) {
