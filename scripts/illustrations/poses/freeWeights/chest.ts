@@ -1,54 +1,61 @@
-import type { PosedExercise } from '../../pose/types';
-import { createBarbell } from '../../props/barbell';
-import { createBench, createInclineBench } from '../../props/benches';
-import { createDumbbells } from '../../props/dumbbells';
+import type { ArmPose, PosedExercise } from '../../pose/types';
+import { createBench } from '../../props/benches';
+import { createDumbbells, createTwoHandDumbbell } from '../../props/dumbbells';
+import {
+  FLAT_BENCH,
+  INCLINE_BENCH,
+  ON_FLAT_BENCH,
+  ON_INCLINE_BENCH,
+} from './equipment';
+
+const FLY_CLOSED: ArmPose = {
+  upperDirection: [0.05, 1, 0.05],
+  lowerDirection: [-0.35, 1, 0.05],
+  poleDirection: [1, 0, 0],
+  thumbDirection: [0, 0, -1],
+};
+const FLY_OPEN: ArmPose = {
+  upperDirection: [1, -0.08, 0.05],
+  lowerDirection: [1, 0.45, 0.05],
+  poleDirection: [0, -1, 0],
+  thumbDirection: [0, 0, -1],
+};
 
 export const CHEST_POSES: PosedExercise[] = [
   {
-    slug: 'barbell-bench-press',
+    slug: 'dumbbell-chest-fly',
     basePose: 'supine',
-    camera: { yawDeg: 126, pitchDeg: 27 },
+    camera: { yawDeg: 148, pitchDeg: 34 },
     primaryMuscles: ['chest'],
-    props: [
-      createBarbell({ plateRadiusCm: 18 }),
-      createBench({ startZCm: -88, endZCm: 18 }),
-    ],
-    sharedPose: {
-      pelvisCm: [0, 54.5, 0],
-      headPitchDeg: -8,
-      legs: {
-        targetCm: [27, 0, 48],
-        toeOutDeg: 12,
-        poleDirection: [0.25, 1, 0.6],
-      },
-    },
-    keyPoses: [
-      {
-        arms: {
-          targetCm: [35, 114, -42],
-          poleDirection: [1, -0.3, 0.5],
-          bendDeg: 5,
-        },
-      },
-      { arms: { targetCm: [35, 70, -33], poleDirection: [0.8, -1, 0.5] } },
-    ],
-    thumbnailPoseIndex: 0,
+    props: [createDumbbells(), FLAT_BENCH],
+    sharedPose: ON_FLAT_BENCH,
+    keyPoses: [{ arms: FLY_CLOSED }, { arms: FLY_OPEN }],
   },
   {
-    slug: 'incline-dumbbell-bench-press',
+    slug: 'incline-dumbbell-fly',
     basePose: 'seated',
-    camera: { yawDeg: 108, pitchDeg: 24 },
-    primaryMuscles: ['chest', 'shoulders'],
-    props: [createInclineBench({ backrestPitchDeg: -52 }), createDumbbells()],
-    sharedPose: {
-      pelvisCm: [0, 56, 0],
-      pitchDeg: -52,
-      legs: { targetCm: [26, 0, 54], toeOutDeg: 14 },
-      arms: { thumbDirection: [-1, 0, 0] },
-    },
+    camera: { yawDeg: 28, pitchDeg: 14 },
+    primaryMuscles: ['chest'],
+    props: [createDumbbells(), INCLINE_BENCH],
+    sharedPose: ON_INCLINE_BENCH,
+    keyPoses: [{ arms: FLY_CLOSED }, { arms: FLY_OPEN }],
+  },
+  {
+    slug: 'dumbbell-pullover',
+    basePose: 'supine',
+    camera: { yawDeg: 108, pitchDeg: 16 },
+    primaryMuscles: ['chest', 'lats'],
+    props: [createBench({ startZCm: -78, endZCm: 18 })],
+    sharedPose: ON_FLAT_BENCH,
     keyPoses: [
-      { arms: { targetCm: [43, 103, -26], poleDirection: [0.7, -1, 0.2] } },
-      { arms: { targetCm: [20, 146, -36], poleDirection: [1, -0.2, 0.3] } },
+      {
+        arms: { targetCm: [5, 113, -42], poleDirection: [1, 0, 0.6] },
+        props: [createTwoHandDumbbell()],
+      },
+      {
+        arms: { targetCm: [5, 86, -100], poleDirection: [1, 0.8, 0] },
+        props: [createTwoHandDumbbell({ axisDirection: [0, 1, -0.2] })],
+      },
     ],
   },
 ];

@@ -1,0 +1,139 @@
+import type { ArmPose, Pose, PosedExercise } from '../../pose/types';
+import { createBarbell } from '../../props/barbell';
+import { createSeat } from '../../props/benches';
+import { createDumbbells } from '../../props/dumbbells';
+import {
+  MEDIUM_BARBELL,
+  OVERHEAD_KETTLEBELL,
+  RACKED_KETTLEBELL,
+} from './equipment';
+import {
+  BARBELL_OVERHEAD,
+  HAND_ON_HIP,
+  KETTLEBELL_RACK,
+  OVERHAND,
+  PRESS_RACK,
+  UNDERHAND,
+  VERTICAL_ARM,
+} from './grips';
+import { HIP_WIDTH_FEET, TRIPLE_EXTENSION } from './stances';
+
+const BACKREST_PITCH_DEG = -8;
+const UPRIGHT_BENCH = createSeat({ backrestPitchDeg: BACKREST_PITCH_DEG });
+const ON_UPRIGHT_BENCH: Pose = {
+  pitchDeg: BACKREST_PITCH_DEG,
+  legs: { targetCm: [25, 0, 54], toeOutDeg: 14 },
+};
+const DUMBBELLS_AT_EARS: ArmPose = {
+  ...OVERHAND,
+  upperDirection: [1, -0.45, 0.35],
+  lowerDirection: [-0.05, 1, 0],
+};
+const DUMBBELLS_OVERHEAD: ArmPose = {
+  ...VERTICAL_ARM,
+  upperDirection: [0.2, 1, 0.05],
+  lowerDirection: [-0.12, 1, 0],
+};
+
+export const OVERHEAD_PRESS_POSES: PosedExercise[] = [
+  {
+    slug: 'barbell-overhead-press',
+    basePose: 'standing',
+    camera: { yawDeg: 36, cropBelowCm: 66 },
+    primaryMuscles: ['shoulders'],
+    props: [MEDIUM_BARBELL],
+    keyPoses: [{ pitchDeg: -3, arms: PRESS_RACK }, { arms: BARBELL_OVERHEAD }],
+  },
+  {
+    slug: 'seated-barbell-overhead-press',
+    basePose: 'seated',
+    camera: { yawDeg: 40 },
+    primaryMuscles: ['shoulders'],
+    props: [MEDIUM_BARBELL, UPRIGHT_BENCH],
+    sharedPose: ON_UPRIGHT_BENCH,
+    keyPoses: [{ arms: PRESS_RACK }, { arms: BARBELL_OVERHEAD }],
+  },
+  {
+    slug: 'dumbbell-shoulder-press',
+    basePose: 'standing',
+    camera: { yawDeg: 20, cropBelowCm: 66 },
+    primaryMuscles: ['shoulders'],
+    props: [createDumbbells()],
+    keyPoses: [{ arms: DUMBBELLS_AT_EARS }, { arms: DUMBBELLS_OVERHEAD }],
+    thumbnailPoseIndex: 0,
+  },
+  {
+    slug: 'seated-dumbbell-shoulder-press',
+    basePose: 'seated',
+    camera: { yawDeg: 34 },
+    primaryMuscles: ['shoulders'],
+    props: [createDumbbells(), UPRIGHT_BENCH],
+    sharedPose: ON_UPRIGHT_BENCH,
+    keyPoses: [{ arms: DUMBBELLS_AT_EARS }, { arms: DUMBBELLS_OVERHEAD }],
+    thumbnailPoseIndex: 0,
+  },
+  {
+    slug: 'arnold-press',
+    basePose: 'standing',
+    camera: { yawDeg: 30, cropBelowCm: 76 },
+    primaryMuscles: ['shoulders'],
+    props: [createDumbbells()],
+    keyPoses: [
+      {
+        arms: {
+          ...UNDERHAND,
+          upperDirection: [-0.02, -1, 0.75],
+          lowerDirection: [-0.03, 1, 0.12],
+        },
+      },
+      {
+        arms: {
+          upperDirection: [0.85, -0.1, 0.55],
+          lowerDirection: [0, 1, 0],
+          thumbDirection: [-0.5, 0, -1],
+        },
+      },
+      { arms: DUMBBELLS_OVERHEAD },
+    ],
+    thumbnailPoseIndex: 0,
+  },
+  {
+    slug: 'push-press',
+    basePose: 'standing',
+    camera: { yawDeg: 40, pitchDeg: 10 },
+    primaryMuscles: ['shoulders'],
+    props: [createBarbell()],
+    keyPoses: [
+      // The leg drive tells this lift from a strict press.
+      {
+        primaryMuscles: ['shoulders', 'quads'],
+        pelvisCm: [0, 81, -6],
+        legs: HIP_WIDTH_FEET,
+        arms: PRESS_RACK,
+      },
+      {
+        ...TRIPLE_EXTENSION,
+        primaryMuscles: ['shoulders', 'quads'],
+        headPitchDeg: -10,
+        arms: {
+          ...PRESS_RACK,
+          targetCm: [29, 37, 11],
+          poleDirection: [1, -0.5, 0.7],
+        },
+      },
+      { arms: BARBELL_OVERHEAD },
+    ],
+    thumbnailPoseIndex: 0,
+  },
+  {
+    slug: 'kettlebell-overhead-press',
+    basePose: 'standing',
+    camera: { yawDeg: 18, cropBelowCm: 66 },
+    primaryMuscles: [{ muscle: 'shoulders', side: 'right' }],
+    sharedPose: { leftArm: HAND_ON_HIP },
+    keyPoses: [
+      { rightArm: KETTLEBELL_RACK, props: [RACKED_KETTLEBELL] },
+      { rightArm: VERTICAL_ARM, props: [OVERHEAD_KETTLEBELL] },
+    ],
+  },
+];

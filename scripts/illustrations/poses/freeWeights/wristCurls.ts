@@ -1,0 +1,44 @@
+import type { PosedExercise } from '../../pose/types';
+import { createSeat } from '../../props/benches';
+import { createDumbbells } from '../../props/dumbbells';
+import { LIGHT_BARBELL } from './equipment';
+import { OVERHAND, UNDERHAND } from './grips';
+
+// Only the hands move, and jointTravelCm measures no joint beyond the wrist.
+export const WRIST_CURL_POSES: PosedExercise[] = [
+  {
+    slug: 'wrist-curl',
+    basePose: 'seated',
+    camera: { yawDeg: 68, pitchDeg: 24 },
+    primaryMuscles: ['forearms'],
+    props: [createDumbbells(), createSeat()],
+    sharedPose: {
+      pitchDeg: 26,
+      spineFlexionDeg: 10,
+      legs: { targetCm: [30, 0, 52] },
+      arms: {
+        ...UNDERHAND,
+        upperDirection: [0, -1, 0.15],
+        lowerDirection: [0.28, -0.12, 1],
+      },
+    },
+    keyPoses: [
+      { arms: { knuckleDirection: [0, -1, 0.45] } },
+      { arms: { knuckleDirection: [0, 1, 0.45] } },
+    ],
+    waivedChecks: ['jointTravelCm'],
+  },
+  {
+    slug: 'behind-the-back-wrist-curl',
+    basePose: 'standing',
+    camera: { yawDeg: 138, pitchDeg: 6, cropBelowCm: 44 },
+    primaryMuscles: ['forearms'],
+    props: [LIGHT_BARBELL],
+    sharedPose: { arms: { ...OVERHAND, upperDirection: [0.08, -1, -0.27] } },
+    keyPoses: [
+      { arms: { knuckleDirection: [0, -1, 0.1] } },
+      { arms: { knuckleDirection: [0, 0.25, -1] } },
+    ],
+    waivedChecks: ['jointTravelCm', 'barMidfootOffsetCm'],
+  },
+];
