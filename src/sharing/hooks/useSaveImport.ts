@@ -4,33 +4,24 @@ import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import { formatCount } from '../../utils/formatNumber';
 import { UserFacingError } from '../../utils/UserFacingError';
 import type { ImportPlan, SelectedUpdates } from '../models/importPlan';
-import { storeImportPhotos } from '../operations/storeImportPhotos';
+import { saveImport } from '../operations/saveImport';
 import { saveImportRecords } from '../repositories/importRepository';
-import { buildImportRecords } from '../utils/importRecords';
 
 export function useSaveImport(): (
   plan: ImportPlan,
   selectedUpdates: SelectedUpdates,
 ) => Promise<void> {
   const services = useServices();
-  const saveRecords = useDatabaseWrite(
+  const writeRecords = useDatabaseWrite(
     ['workouts', 'exercises', 'exercisePreferences'],
     saveImportRecords,
   );
   return async (plan, selectedUpdates) => {
-    const { photoFileNames, failedPhotoCount } = await storeImportPhotos(
-      services,
+    const { failedPhotoCount } = await saveImport(services, {
       plan,
       selectedUpdates,
-    );
-    await saveRecords(
-      buildImportRecords(plan, {
-        selectedUpdates,
-        photoFileNames,
-        createId: services.random.createId,
-        currentTime: services.clock.now(),
-      }),
-    );
+      writeRecords,
+    });
     if (failedPhotoCount === 0) {
       showToast('Saved to your workouts');
     } else {
