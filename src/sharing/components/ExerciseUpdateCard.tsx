@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
-import { palette } from '../../constants/theme';
+import { palette, sizes } from '../../constants/theme';
 import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
 import { toggleItem } from '../../utils/collections';
 import type { ExerciseImport, UpdatableField } from '../models/importPlan';
 import type { SharedExercise } from '../models/sharePayload';
 import { SharedExerciseThumbnail } from './SharedExerciseThumbnail';
+
+const FIELD_ICONS: Record<UpdatableField, IconName> = {
+  instructions: 'format-list-numbered',
+  notes: 'note-text-outline',
+  photo: 'image-off-outline',
+};
 
 interface ExerciseUpdateCardProps {
   exerciseImport: ExerciseImport;
@@ -52,9 +60,12 @@ export function ExerciseUpdateCard({
           title={`Update ${field}`}
           subtitle={describeUpdate(field, sharedExercise)}
           leading={
-            field === 'photo' &&
-            sharedExercise.photoUrl !== null && (
+            field === 'photo' && sharedExercise.photoUrl ? (
               <SharedExerciseThumbnail exerciseImport={exerciseImport} />
+            ) : (
+              <View style={styles.icon}>
+                <Icon name={FIELD_ICONS[field]} color={palette.blue.color} />
+              </View>
             )
           }
           isOn={selectedFields.includes(field)}
@@ -64,3 +75,7 @@ export function ExerciseUpdateCard({
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { width: sizes.thumbnail, alignItems: 'center' },
+});

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Caption } from '../../components/Caption';
 import { showToast } from '../../components/toast';
 import { useServices } from '../../contexts/ServicesContext';
 import { useCooldown } from '../hooks/useCooldown';
@@ -26,14 +27,18 @@ export function ResendCodeButton({
       showToast('New code sent');
     },
   });
+  if (remainingSec > 0) {
+    return (
+      <Caption isCentered>
+        No email? Check your spam, or resend in {remainingSec} s.
+      </Caption>
+    );
+  }
   return (
     <Button
       isCompact
       variant="plain"
-      label={
-        remainingSec > 0 ? `Resend code in ${remainingSec} s` : 'Resend code'
-      }
-      isDisabled={remainingSec > 0}
+      label="Resend code"
       isBusy={isPending}
       onPress={mutateAsync}
     />

@@ -9,6 +9,7 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '../models/apiContract';
+import { hasFailureReason } from '../models/ShareApiError';
 import { findSignInCode } from '../utils/codeInput';
 import { CodeField } from './CodeField';
 import { FormIntro } from './FormIntro';
@@ -40,7 +41,14 @@ export function SignInCodeForm({
   });
 
   function submitCode(code: string | null): void {
-    mutate(code, { onSuccess: onSignedIn });
+    mutate(code, {
+      onSuccess: onSignedIn,
+      onError(failure) {
+        if (hasFailureReason(failure, 'wrongSignInCode')) {
+          setInput('');
+        }
+      },
+    });
   }
 
   function changeInput(newInput: string): void {
