@@ -9,20 +9,19 @@ import { ListRow } from '../../components/ListRow';
 import { Statistic } from '../../components/Statistic';
 import { Touchable } from '../../components/Touchable';
 import { colors, metricColors, spacing } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
 import type { Metric } from '../../exercises/models/metrics';
 import { toMetricQuantity } from '../../exercises/utils/metricFormat';
 import {
   selectMainBest,
   summarizeResult,
 } from '../../exercises/utils/resultSummary';
+import { useToday } from '../../hooks/useToday';
 import {
   useExerciseBests,
   useLastResults,
 } from '../../logs/hooks/useExerciseHistory';
 import { useSettings } from '../../settings/hooks/useSettings';
 import { formatDay } from '../../utils/formatDate';
-import { toLocalDate } from '../../utils/localDate';
 
 /** "3 × 10" fits half the card at the large size; "3 × 8–10" does not. */
 const MAX_LARGE_FIGURE_LENGTH = 6;
@@ -39,7 +38,7 @@ export function ExerciseResults({
   onOpenChart,
 }: ExerciseResultsProps): ReactElement | null {
   const units = useSettings();
-  const today = toLocalDate(useServices().clock.now());
+  const today = useToday();
   const bests = useExerciseBests(exerciseId);
   const lastResults = useLastResults([exerciseId]);
   if (!bests || !lastResults) {
