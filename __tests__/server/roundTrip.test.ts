@@ -53,12 +53,10 @@ function createItemsArbitrary(minLength, maxLength, setCount) {
 
 /** In a superset, only the last item rests. */
 function buildSuperset(items) {
-  const leadingItems = items
-    .slice(0, -1)
-    .map(item => ({
-      ...item,
-      sets: item.sets.map(set => ({ ...set, restSec: 0 })),
-    }));
+  const leadingItems = items.slice(0, -1).map(item => ({
+    ...item,
+    sets: item.sets.map(set => ({ ...set, restSec: 0 })),
+  }));
   return buildBlock('superset', [...leadingItems, items.at(-1)]);
 }
 

@@ -1,11 +1,24 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Screen } from '../components/screen/Screen';
 import { ScreenScrollView } from '../components/screen/ScreenScrollView';
+import type {
+  RootStackParams,
+  SettingsStackParams,
+} from '../navigation/routes';
+import { AccountSection } from '../sharing/components/AccountSection';
 
 export function SettingsScreen(): ReactElement {
+  const navigation =
+    useNavigation<NavigationProp<SettingsStackParams & RootStackParams>>();
   return (
     <Screen title="Settings" titleMode="large">
-      <ScreenScrollView />
+      <ScreenScrollView>
+        <AccountSection
+          onSignIn={() => navigation.navigate('SignIn')}
+          onOpenPublishedCodes={() => navigation.navigate('PublishedCodes')}
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }
