@@ -1,44 +1,149 @@
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
 import { createStore, type StoreApi } from 'zustand';
 import type { Clock } from '../../src/services/clock';
 import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
+  NotificationTrigger,
 } from '../../src/services/notifications';
+
+export interface TimedNotification extends LocalNotification {
+  /** When it fires next, or when it fired. */
+  fireAt: number;
+}
 
 interface FakeNotificationState {
   permission: NotificationPermission;
-  scheduled: LocalNotification[];
+  /** What the user answers when the permission prompt appears. */
+  promptAnswer: 'granted' | 'denied';
+  scheduled: TimedNotification[];
+  /** Oldest first. */
+  fired: TimedNotification[];
+  openedSettings: ('notifications' | 'exactAlarms')[];
 }
 
 export interface FakeNotifications extends Notifications {
   store: StoreApi<FakeNotificationState>;
+  /** Fires everything that the clock has passed since the previous call. */
+  fireDueNotifications(): void;
+  /** Without a listener, the tap counts as the one that launches the app. */
+  tapNotification(id: string): void;
+}
+
+function getNextFireTime(trigger: NotificationTrigger, after: number): number {
+  if (trigger.type === 'date') {
+    return trigger.fireAt;
+  }
+  const { hour: hours, minute: minutes } = trigger;
+  for (let dayOffset = 0; ; dayOffset++) {
+    const day = addDays(after, dayOffset);
+    const time = set(day, { hours, minutes, seconds: 0, milliseconds: 0 });
+    const isFiringDay =
+      trigger.type === 'daily' || trigger.weekday === day.getDay();
+    if (isFiringDay && time.getTime() > after) {
+      return time.getTime();
+    }
+  }
 }
 
 export function createFakeNotifications(clock: Clock): FakeNotifications {
   const store = createStore<FakeNotificationState>(() => ({
     permission: 'granted',
+    promptAnswer: 'granted',
     scheduled: [],
+    fired: [],
+    openedSettings: [],
   }));
-  const listScheduledExcept = (id: string): LocalNotification[] =>
-    store.getState().scheduled.filter(notification => notification.id !== id);
+  let tapListener: ((id: string) => void) | null = null;
+  let launchTapId: string | null = null;
+
+  function removeScheduled(id: string): void {
+    store.setState(({ scheduled }) => ({
+      scheduled: scheduled.filter(notification => notification.id !== id),
+    }));
+  }
+
+  /** Keeps `scheduled` in firing order. */
+  function addScheduled(notification: LocalNotification, after: number): void {
+    const fireAt = getNextFireTime(notification.trigger, after);
+    store.setState(({ scheduled }) => ({
+      scheduled: [...scheduled, { ...notification, fireAt }].sort(
+        (a, b) => a.fireAt - b.fireAt,
+      ),
+    }));
+  }
+
+  function fireNotification(notification: TimedNotification): void {
+    removeScheduled(notification.id);
+    if (notification.trigger.type !== 'date') {
+      addScheduled(notification, notification.fireAt);
+    }
+    if (store.getState().permission === 'granted') {
+      store.setState(({ fired }) => ({ fired: [...fired, notification] }));
+    }
+  }
+
+  function fireDueNotifications(): void {
+    let [next] = store.getState().scheduled;
+    while (next && next.fireAt <= clock.now()) {
+      fireNotification(next);
+      [next] = store.getState().scheduled;
+    }
+  }
+
+  async function recordOpenedSettings(
+    page: FakeNotificationState['openedSettings'][number],
+  ): Promise<void> {
+    store.setState(({ openedSettings }) => ({
+      openedSettings: [...openedSettings, page],
+    }));
+  }
 
   return {
     store,
+    fireDueNotifications,
     getPermission: async () => store.getState().permission,
-    requestPermission: async () => store.getState().permission,
+    async requestPermission() {
+      const { permission, promptAnswer } = store.getState();
+      if (permission === 'undetermined') {
+        store.setState({ permission: promptAnswer });
+      }
+      return store.getState().permission;
+    },
     async scheduleNotification(notification) {
-      store.setState({
-        scheduled: [...listScheduledExcept(notification.id), notification],
-      });
+      fireDueNotifications();
+      removeScheduled(notification.id);
+      addScheduled(notification, clock.now());
     },
     async cancelNotification(id) {
-      store.setState({ scheduled: listScheduledExcept(id) });
+      fireDueNotifications();
+      removeScheduled(id);
     },
-    listScheduledIds: async () =>
-      store
-        .getState()
-        .scheduled.filter(({ trigger }) => trigger.fireAt > clock.now())
-        .map(({ id }) => id),
+    async listScheduledIds() {
+      fireDueNotifications();
+      return store.getState().scheduled.map(({ id }) => id);
+    },
+    tapNotification(id) {
+      if (tapListener) {
+        tapListener(id);
+      } else {
+        launchTapId = id;
+      }
+    },
+    addTapListener(listener) {
+      tapListener = listener;
+      if (launchTapId !== null) {
+        listener(launchTapId);
+        launchTapId = null;
+      }
+      return () => {
+        tapListener = null;
+      };
+    },
+    openSettings: () => recordOpenedSettings('notifications'),
+    hasExactAlarmSetting: false,
+    openExactAlarmSetting: () => recordOpenedSettings('exactAlarms'),
   };
 }

@@ -1,28 +1,48 @@
 import * as ExpoNotifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const { AndroidImportance, SchedulableTriggerInputTypes } = ExpoNotifications;
 
 const CHANNEL_NAMES = { reminder: 'Workout reminders', timer: 'Workout timer' };
+type Channel = keyof typeof CHANNEL_NAMES;
 
+const ANDROID_12_API_LEVEL = 31;
+
+/** `undetermined` means that the system's prompt can still be shown. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+/** Daily and weekly triggers repeat until cancelled. `weekday` 0 is Sunday. */
+export type NotificationTrigger =
+  | { type: 'date'; fireAt: number }
+  | { type: 'daily'; hour: number; minute: number }
+  | { type: 'weekly'; weekday: number; hour: number; minute: number };
 
 export interface LocalNotification {
   /** Starts with `${channel}:`. Scheduling the same id again replaces it. */
   id: string;
   /** Only reminders are shown while the app is in the foreground. */
-  channel: keyof typeof CHANNEL_NAMES;
+  channel: Channel;
   title: string;
   body: string;
-  trigger: { type: 'date'; fireAt: number };
+  trigger: NotificationTrigger;
 }
 
 export interface Notifications {
-  getPermission(): Promise<NotificationPermission>;
+  /** Also `denied` if the user has turned `channel` off on Android. */
+  getPermission(channel?: Channel): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  /**
+   * Reports each tapped notification once, including the one that launched the
+   * app. Returns the function that removes `listener`.
+   */
+  addTapListener(listener: (id: string) => void): () => void;
+  openSettings(): Promise<void>;
+  /** Whether notifications can be late unless the user allows exact alarms. */
+  hasExactAlarmSetting: boolean;
+  openExactAlarmSetting(): Promise<void>;
 }
 
 /** Android shows its permission prompt only once a channel exists. */
@@ -36,6 +56,60 @@ async function ensureAndroidChannels(): Promise<void> {
       importance: AndroidImportance.HIGH,
     });
   }
+}
+
+async function isChannelBlocked(channel: Channel): Promise<boolean> {
+  if (Platform.OS !== 'android') {
+    return false;
+  }
+  const settings = await ExpoNotifications.getNotificationChannelAsync(channel);
+  return settings?.importance === AndroidImportance.NONE;
+}
+
+/** Ignores `status`, which Android 13 reports as denied before the first prompt. */
+function toPermission({
+  granted,
+  canAskAgain,
+}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) {
+    return 'granted';
+  }
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+function toExpoTrigger(
+  trigger: NotificationTrigger,
+): ExpoNotifications.SchedulableNotificationTriggerInput {
+  switch (trigger.type) {
+    case 'date':
+      return { type: SchedulableTriggerInputTypes.DATE, date: trigger.fireAt };
+    case 'daily':
+      return { ...trigger, type: SchedulableTriggerInputTypes.DAILY };
+    case 'weekly':
+      return {
+        ...trigger,
+        type: SchedulableTriggerInputTypes.WEEKLY,
+        // In expo-notifications, Sunday is 1.
+        weekday: trigger.weekday + 1,
+      };
+  }
+}
+
+function addTapListener(listener: (id: string) => void): () => void {
+  function handleResponse({
+    notification,
+  }: ExpoNotifications.NotificationResponse): void {
+    ExpoNotifications.clearLastNotificationResponse();
+    listener(notification.request.identifier);
+  }
+
+  const subscription =
+    ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = ExpoNotifications.getLastNotificationResponse();
+  if (launchResponse) {
+    handleResponse(launchResponse);
+  }
+  return () => subscription.remove();
 }
 
 export function createNotifications(): Notifications {
@@ -52,23 +126,22 @@ export function createNotifications(): Notifications {
   });
 
   return {
-    async getPermission() {
-      return (await ExpoNotifications.getPermissionsAsync()).status;
+    async getPermission(channel) {
+      if (channel && (await isChannelBlocked(channel))) {
+        return 'denied';
+      }
+      return toPermission(await ExpoNotifications.getPermissionsAsync());
     },
     async requestPermission() {
       await ensureAndroidChannels();
-      return (await ExpoNotifications.requestPermissionsAsync()).status;
+      return toPermission(await ExpoNotifications.requestPermissionsAsync());
     },
     async scheduleNotification({ id, channel, title, body, trigger }) {
       await ensureAndroidChannels();
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true },
-        trigger: {
-          type: SchedulableTriggerInputTypes.DATE,
-          date: trigger.fireAt,
-          channelId: channel,
-        },
+        trigger: { ...toExpoTrigger(trigger), channelId: channel },
       });
     },
     cancelNotification: ExpoNotifications.cancelScheduledNotificationAsync,
@@ -77,5 +150,11 @@ export function createNotifications(): Notifications {
         await ExpoNotifications.getAllScheduledNotificationsAsync();
       return requests.map(request => request.identifier);
     },
+    addTapListener,
+    openSettings: () => Linking.openSettings(),
+    hasExactAlarmSetting:
+      Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
+    openExactAlarmSetting: () =>
+      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
   };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { localDateSchema } from '../../utils/localDate';
+import { localDateSchema, type LocalDate } from '../../utils/localDate';
 
 export const REPEAT_RULES = ['none', 'daily', 'weekly'] as const;
 export type RepeatRule = (typeof REPEAT_RULES)[number];
@@ -24,3 +24,19 @@ export const scheduleSchema = z
     },
   );
 export type Schedule = z.infer<typeof scheduleSchema>;
+
+export interface NamedSchedule extends Schedule {
+  workoutName: string;
+}
+
+/** The fields that determine when a schedule occurs. */
+export type Recurrence = Pick<
+  Schedule,
+  'startDate' | 'repeat' | 'weekdays' | 'timeOfDay'
+>;
+
+export interface Occurrence {
+  localDate: LocalDate;
+  /** Epoch milliseconds. */
+  startsAt: number;
+}

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { schedules } from '../../database/schema/schedules';
-import type { Schedule } from '../models/schedule';
+import { workouts } from '../../database/schema/workouts';
+import type { NamedSchedule, Schedule } from '../models/schedule';
 
 /** Lists every schedule, earliest time of day first. */
 export async function listSchedules(database: Queryable): Promise<Schedule[]> {
@@ -9,6 +10,17 @@ export async function listSchedules(database: Queryable): Promise<Schedule[]> {
     .select()
     .from(schedules)
     .orderBy(schedules.timeOfDay, schedules.id);
+}
+
+/** Lists every schedule with its workout's name, earliest time of day first. */
+export async function listNamedSchedules(
+  database: Queryable,
+): Promise<NamedSchedule[]> {
+  return database
+    .select({ ...getTableColumns(schedules), workoutName: workouts.name })
+    .from(schedules)
+    .innerJoin(workouts, eq(workouts.id, schedules.workoutId))
+    .orderBy(schedules.timeOfDay, workouts.normalizedName, schedules.startDate);
 }
 
 export async function saveSchedule(

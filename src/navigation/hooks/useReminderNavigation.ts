@@ -1,2 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+import {
+  getReminderWorkoutId,
+  isReminderId,
+} from '../../calendar/utils/reminderIds';
+import { showErrorToast } from '../../components/toast';
+import { useServices } from '../../contexts/ServicesContext';
+import { useWorkoutEditorNavigation } from './useWorkoutEditorNavigation';
+
 /** Opens the workout of a reminder that the user taps. */
-export function useReminderNavigation(): void {}
+export function useReminderNavigation(): void {
+  const { notifications } = useServices();
+  const { openWorkout } = useWorkoutEditorNavigation();
+  const handleTap = useEffectEvent((notificationId: string) => {
+    if (isReminderId(notificationId)) {
+      openWorkout(getReminderWorkoutId(notificationId)).catch(showErrorToast);
+    }
+  });
+
+  useEffect(
+    () => notifications.addTapListener(id => handleTap(id)),
+    [notifications],
+  );
+}

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { NextSchedule } from '../../calendar/components/NextSchedule';
 import { useRootNavigation } from '../../navigation/hooks/useRootNavigation';
 import { useStartWorkout } from '../../navigation/hooks/useStartWorkout';
 import { useWorkoutEditorNavigation } from '../../navigation/hooks/useWorkoutEditorNavigation';
@@ -18,6 +19,7 @@ export const WorkoutListItem = memo(function WorkoutListItem({
   return (
     <WorkoutCard
       workout={workout}
+      nextSchedule={<NextSchedule workoutId={workoutId} />}
       onOpen={() => openWorkout(workoutId)}
       onStart={() => startWorkout(workoutId)}
       menuOptions={[

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { FieldError } from '../../../components/fields/FieldError';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { useSheet } from '../../../hooks/useSheet';
+import { WorkoutPickerSheet } from '../../../workouts/components/WorkoutPickerSheet';
+import { formatWorkoutTotals } from '../../../workouts/utils/formatWorkoutTotals';
+import type { ScheduleForm } from '../../hooks/useScheduleForm';
+import { useWorkoutSummary } from '../../hooks/useWorkoutSummary';
+import { WorkoutThumbnail } from '../WorkoutThumbnail';
+
+interface WorkoutFieldProps {
+  form: ScheduleForm;
+  onCreateWorkout: () => unknown;
+}
+
+export function WorkoutField({
+  form: { draft, updateDraft, errors },
+  onCreateWorkout,
+}: WorkoutFieldProps): ReactElement {
+  const workout = useWorkoutSummary(draft.workoutId);
+  const sheet = useSheet();
+  const prompt = errors.workoutId ? (
+    <FieldError message={errors.workoutId} />
+  ) : (
+    'Tap to choose one'
+  );
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={workout?.name ?? 'Workout'}
+          subtitle={workout ? formatWorkoutTotals(workout) : prompt}
+          leading={<WorkoutThumbnail workout={workout} />}
+          onPress={sheet.openSheet}
+        />
+      </ListCard>
+      <WorkoutPickerSheet
+        controller={sheet}
+        title="Choose a workout"
+        onPick={({ id }) => updateDraft({ workoutId: id })}
+        alternative={{ label: 'New workout', onPress: onCreateWorkout }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+import type { CalendarMonth } from './useCalendarMonth';
+import type { DaySelection } from './useSelectedDay';
+
+export interface MonthGridState {
+  month: CalendarMonth;
+  selection: DaySelection;
+}
+
+/** react-native-calendars passes no custom props to its day component. */
+export const MonthGridContext = createContext<MonthGridState | null>(null);
