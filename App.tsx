@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ReminderReconciler } from './src/calendar/components/ReminderReconciler';
 import { DialogProvider } from './src/components/overlays/DialogProvider';
 import { ToastHost } from './src/components/overlays/ToastHost';
 import { RetryBoundary } from './src/components/RetryBoundary';
@@ -25,6 +26,7 @@ export function App({ services }: { services: Services }): ReactElement {
           <QueryClientProvider client={queryClient}>
             <RetryBoundary>
               <StartupScreen>
+                <ReminderReconciler />
                 <SessionProvider>
                   <DialogProvider>
                     <RootNavigator />
