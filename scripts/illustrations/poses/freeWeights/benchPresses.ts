@@ -28,7 +28,7 @@ export const BENCH_PRESS_POSES: PosedExercise[] = [
   {
     slug: 'barbell-bench-press',
     basePose: 'supine',
-    camera: { yawDeg: 126, pitchDeg: 27 },
+    camera: { yawDeg: 133, pitchDeg: 25 },
     primaryMuscles: ['chest'],
     props: [MEDIUM_BARBELL, FLAT_BENCH],
     sharedPose: ON_FLAT_BENCH,
@@ -54,7 +54,7 @@ export const BENCH_PRESS_POSES: PosedExercise[] = [
   {
     slug: 'decline-barbell-bench-press',
     basePose: 'supine',
-    camera: { yawDeg: 122, pitchDeg: 16 },
+    camera: { yawDeg: 129, pitchDeg: 12 },
     primaryMuscles: ['chest'],
     props: [MEDIUM_BARBELL, createDeclineBench()],
     sharedPose: {

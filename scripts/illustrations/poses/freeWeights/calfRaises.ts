@@ -12,7 +12,7 @@ export const CALF_RAISE_POSES: PosedExercise[] = [
   {
     slug: 'dumbbell-calf-raise',
     basePose: 'standing',
-    camera: { yawDeg: 108 },
+    camera: { yawDeg: 126 },
     primaryMuscles: ['calves'],
     props: [createDumbbells(), STANDING_MAT],
     sharedPose: { arms: AT_SIDES },

@@ -138,18 +138,19 @@ export const CURL_POSES: PosedExercise[] = [
   {
     slug: 'dumbbell-preacher-curl',
     basePose: 'seated',
-    camera: { yawDeg: 66, pitchDeg: 14 },
+    camera: { yawDeg: 56, pitchDeg: 14 },
     primaryMuscles: [{ muscle: 'biceps', side: 'right' }],
     props: [createDumbbells({ side: 'right' }), createPreacherBench()],
     sharedPose: {
       ...ON_PREACHER_BENCH,
       leftArm: {
         upperDirection: PREACHER_UPPER_ARM,
-        lowerDirection: [-1, -0.1, 0.2],
+        lowerDirection: [-1, -0.15, 0.3],
         thumbDirection: [0, 1, 0],
       },
     },
     keyPoses: [{ rightArm: PREACHER_BOTTOM }, { rightArm: PREACHER_TOP }],
+    thumbnailPoseIndex: 0,
   },
   {
     slug: 'barbell-reverse-curl',

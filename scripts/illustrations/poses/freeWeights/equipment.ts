@@ -31,7 +31,7 @@ export const RACKED_KETTLEBELL = createKettlebell({
 });
 export const OVERHEAD_KETTLEBELL = createKettlebell({
   side: 'right',
-  bellDirection: [-0.42, -0.68, -0.6],
+  bellDirection: [-0.62, -0.68, -0.4],
 });
 
 /** Shows the floor under raised heels. */

@@ -49,7 +49,7 @@ export const KETTLEBELL_LIFT_POSES: PosedExercise[] = [
     props: [createTwoHandKettlebell()],
     sharedPose: { arms: OVERHAND },
     keyPoses: [
-      { ...BACKSWING, arms: { upperDirection: [-0.24, -0.88, -0.42] } },
+      { ...BACKSWING, arms: { upperDirection: [-0.24, -0.86, -0.45] } },
       {
         ...WIDE_STANCE,
         pitchDeg: -2,
@@ -60,7 +60,7 @@ export const KETTLEBELL_LIFT_POSES: PosedExercise[] = [
   {
     slug: 'kettlebell-clean',
     basePose: 'standing',
-    camera: { yawDeg: 14 },
+    camera: { yawDeg: -10 },
     primaryMuscles: ONE_HAND_LIFT_MUSCLES,
     keyPoses: [
       ONE_HAND_BACKSWING,
@@ -80,18 +80,6 @@ export const KETTLEBELL_LIFT_POSES: PosedExercise[] = [
     sharedPose: { leftArm: BALANCING_ARM },
     keyPoses: [
       ONE_HAND_BACKSWING,
-      {
-        ...WIDE_STANCE,
-        pitchDeg: -4,
-        rightArm: {
-          ...OVERHAND,
-          targetCm: [12, 138, 42],
-          poleDirection: [1, 0.2, -0.3],
-        },
-        props: [
-          createKettlebell({ side: 'right', bellDirection: [0, 0.1, 1] }),
-        ],
-      },
       { ...WIDE_STANCE, rightArm: VERTICAL_ARM, props: [OVERHEAD_KETTLEBELL] },
     ],
   },
@@ -133,7 +121,7 @@ export const KETTLEBELL_LIFT_POSES: PosedExercise[] = [
       { muscle: 'shoulders', side: 'right' },
     ],
     props: [
-      OVERHEAD_KETTLEBELL,
+      createKettlebell({ side: 'right', bellDirection: [0.15, -0.68, -0.72] }),
       createMat({ startZCm: -84, endZCm: 94, halfWidthCm: 56 }),
     ],
     sharedPose: { rightArm: VERTICAL_ARM },

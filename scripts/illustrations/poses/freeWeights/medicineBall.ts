@@ -25,9 +25,9 @@ export const MEDICINE_BALL_POSES: PosedExercise[] = [
   {
     slug: 'wall-ball',
     basePose: 'standing',
-    camera: { yawDeg: 104 },
+    camera: { yawDeg: 100 },
     primaryMuscles: ['quads', 'glutes', 'shoulders'],
-    props: [createWall({ axis: 'z', surfaceCm: 78, heightCm: 250 })],
+    props: [createWall({ axis: 'z', surfaceCm: 64, heightCm: 254 })],
     sharedPose: { legs: SQUAT_FEET },
     keyPoses: [
       {
@@ -40,11 +40,11 @@ export const MEDICINE_BALL_POSES: PosedExercise[] = [
         headPitchDeg: -25,
         arms: {
           ...OVERHAND,
-          upperDirection: [-0.04, 1, 0.6],
+          upperDirection: [-0.04, 1, 0.48],
           handShape: 'open',
           poleDirection: [1, -0.5, 0.5],
         },
-        props: [createThrownBall([0, 228, 54])],
+        props: [createThrownBall([0, 232, 44])],
       },
     ],
     thumbnailPoseIndex: 0,

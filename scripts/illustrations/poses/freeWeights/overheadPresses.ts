@@ -16,7 +16,7 @@ import {
   UNDERHAND,
   VERTICAL_ARM,
 } from './grips';
-import { HIP_WIDTH_FEET, TRIPLE_EXTENSION } from './stances';
+import { HIP_WIDTH_FEET } from './stances';
 
 const BACKREST_PITCH_DEG = -8;
 const UPRIGHT_BENCH = createSeat({ backrestPitchDeg: BACKREST_PITCH_DEG });
@@ -100,26 +100,14 @@ export const OVERHEAD_PRESS_POSES: PosedExercise[] = [
   {
     slug: 'push-press',
     basePose: 'standing',
-    camera: { yawDeg: 40, pitchDeg: 10 },
+    camera: { yawDeg: 42, pitchDeg: 10 },
     primaryMuscles: ['shoulders'],
     props: [createBarbell()],
     keyPoses: [
-      // The leg drive tells this lift from a strict press.
       {
-        primaryMuscles: ['shoulders', 'quads'],
         pelvisCm: [0, 81, -6],
         legs: HIP_WIDTH_FEET,
         arms: PRESS_RACK,
-      },
-      {
-        ...TRIPLE_EXTENSION,
-        primaryMuscles: ['shoulders', 'quads'],
-        headPitchDeg: -10,
-        arms: {
-          ...PRESS_RACK,
-          targetCm: [29, 37, 11],
-          poleDirection: [1, -0.5, 0.7],
-        },
       },
       { arms: BARBELL_OVERHEAD },
     ],
@@ -128,8 +116,8 @@ export const OVERHEAD_PRESS_POSES: PosedExercise[] = [
   {
     slug: 'kettlebell-overhead-press',
     basePose: 'standing',
-    camera: { yawDeg: 18, cropBelowCm: 66 },
-    primaryMuscles: [{ muscle: 'shoulders', side: 'right' }],
+    camera: { yawDeg: -6, pitchDeg: 6, cropBelowCm: 66 },
+    primaryMuscles: ['shoulders'],
     sharedPose: { leftArm: HAND_ON_HIP },
     keyPoses: [
       { rightArm: KETTLEBELL_RACK, props: [RACKED_KETTLEBELL] },

@@ -74,6 +74,7 @@ export const ROW_POSES: PosedExercise[] = [
       { arms: { targetCm: [7, 46, 23] } },
       { arms: { targetCm: [7, 78, 14], poleDirection: [0.7, 0.6, -1] } },
     ],
+    thumbnailPoseIndex: 0,
   },
   {
     slug: 'single-arm-dumbbell-row',
@@ -103,7 +104,7 @@ export const ROW_POSES: PosedExercise[] = [
   {
     slug: 'bent-over-dumbbell-row',
     basePose: 'standing',
-    camera: { yawDeg: 122, pitchDeg: 16 },
+    camera: { yawDeg: 114, pitchDeg: 16 },
     primaryMuscles: UPPER_BACK,
     props: [createDumbbells()],
     sharedPose: BENT_OVER,
@@ -132,6 +133,7 @@ export const ROW_POSES: PosedExercise[] = [
       { arms: { ...HANGING_NEUTRAL, upperDirection: [0.14, -1, 0] } },
       { arms: ROW_TOP },
     ],
+    thumbnailPoseIndex: 0,
   },
   {
     slug: 'kettlebell-row',
@@ -147,7 +149,7 @@ export const ROW_POSES: PosedExercise[] = [
       rightLeg: { ...REAR_LEG, targetCm: [15, 0, -56], heelLiftDeg: 35 },
       leftArm: {
         upperDirection: [-0.1, -1, -0.4],
-        lowerDirection: [-0.55, -0.1, 1],
+        lowerDirection: [-0.75, -0.15, 0.65],
       },
     },
     keyPoses: [

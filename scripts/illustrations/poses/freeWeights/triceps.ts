@@ -17,14 +17,14 @@ export const TRICEPS_POSES: PosedExercise[] = [
   {
     slug: 'overhead-dumbbell-triceps-extension',
     basePose: 'standing',
-    camera: { yawDeg: 58, pitchDeg: 4, cropBelowCm: 96 },
+    camera: { yawDeg: 54, pitchDeg: 10, cropBelowCm: 92 },
     primaryMuscles: ['triceps'],
     sharedPose: { headPitchDeg: 16, arms: { poleDirection: [0.4, 0, 1] } },
     keyPoses: [
       {
         arms: {
-          upperDirection: [0.02, 1, -0.1],
-          lowerDirection: [-0.43, -0.35, -0.83],
+          upperDirection: [0.02, 1, -0.14],
+          lowerDirection: [-0.43, -0.1, -0.9],
         },
         props: [createTwoHandDumbbell({ axisDirection: [0, 1, -0.15] })],
       },
@@ -58,7 +58,7 @@ export const TRICEPS_POSES: PosedExercise[] = [
   {
     slug: 'dumbbell-skull-crusher',
     basePose: 'supine',
-    camera: { yawDeg: 82, pitchDeg: 22 },
+    camera: { yawDeg: 70, pitchDeg: 20 },
     primaryMuscles: ['triceps'],
     props: [createDumbbells(), FLAT_BENCH],
     sharedPose: ON_FLAT_BENCH,

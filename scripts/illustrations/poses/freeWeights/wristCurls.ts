@@ -27,6 +27,7 @@ export const WRIST_CURL_POSES: PosedExercise[] = [
       { arms: { knuckleDirection: [0, 1, 0.45] } },
     ],
     waivedChecks: ['jointTravelCm'],
+    thumbnailPoseIndex: 0,
   },
   {
     slug: 'behind-the-back-wrist-curl',
