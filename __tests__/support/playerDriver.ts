@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { sessions, setLogs } from '../../src/database/schema/logs';
+import { saveWorkout } from '../../src/workouts/repositories/workoutRepository';
+import { flushUpdates, getDatabase, launchApp, pressButton } from './appDriver';
+import { buildWorkout } from './builders';
+
+/** Starts a saved workout named "Leg day", and stops in its lead-in. */
+export async function launchPlayer(blocks, services = undefined) {
+  const workout = buildWorkout({ blocks });
+  const appServices = await launchApp({
+    services,
+    seed: transaction => saveWorkout(transaction, workout),
+  });
+  await pressButton('Start Leg day');
+  return appServices;
+}
+
+/** Moves the clock, then lets the player tick. */
+export async function advanceTime(services, durationSec) {
+  services.clock.advanceSeconds(durationSec);
+  await flushUpdates(250);
+  await flushUpdates();
+}
+
+/** `name` is such as "Time left: 0:27". */
+export function getTimer(name) {
+  return screen.getByRole('timer', { name });
+}
+
+export function listUtterances(services) {
+  return services.speech.store.getState().utterances;
+}
+
+export async function listStoredSessions(services) {
+  return (await getDatabase(services)).select().from(sessions);
+}
+
+export async function listStoredSets(services) {
+  const database = await getDatabase(services);
+  return database.select().from(setLogs).orderBy(setLogs.sequenceIndex);
+}
+
+/** SQLite then rejects every write, as it does when the disk is full. */
+export async function setDatabaseReadOnly(services, isReadOnly) {
+  const connection = await services.openSqlConnection();
+  await connection.executeScript(`PRAGMA query_only = ${isReadOnly}`);
+}
