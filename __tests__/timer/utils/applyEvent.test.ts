@@ -140,6 +140,14 @@ describe('End', () => {
     expect(sets).toMatchObject([{ timeSec: 12 }]);
   });
 
+  test('does not log the target distance of a timed set in progress', () => {
+    const row = buildSingle('rowing-machine', [{ timeSec: 1200, distance: 5 }]);
+
+    const { sets } = runPlayer([row], [5, 60, 'end']);
+
+    expect(sets).toMatchObject([{ timeSec: 60, distance: null }]);
+  });
+
   test('does not log a set of reps in progress', () => {
     expect(runPlayer([TWO_SQUATS], [5, 30, 'end']).sets).toEqual([]);
   });

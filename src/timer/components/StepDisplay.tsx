@@ -42,7 +42,7 @@ export function StepDisplay({
             onShowInstructions={() => setAreInstructionsOpen(true)}
           />
         ) : (
-          <AppText variant="title" isCentered>
+          <AppText variant="section" isCentered>
             That was the last set
           </AppText>
         )}

@@ -1,11 +1,12 @@
 import { showToast } from '../../components/toast';
 import type { ExerciseLibrary } from '../../exercises/hooks/useExerciseLibrary';
 import { useDialogs, type DialogAction } from '../../hooks/useDialogs';
+import { UserFacingError } from '../../utils/UserFacingError';
 import { BLOCK_KIND_LABELS } from '../../workouts/models/block';
-import type { Player } from '../models/player';
+import type { Player, PlayerAction } from '../models/player';
 import { canPostponeBlock } from '../utils/blockChanges';
 import { getCurrentStep, getDisplayedSet } from '../utils/stepQueries';
-import { useSessionActions } from './useSessionStore';
+import { useSessionStore } from './useSessionStore';
 
 /** Actions apply to the blocks at the time of opening: the timer keeps running. */
 export function usePlayerMenu(
@@ -13,7 +14,20 @@ export function usePlayerMenu(
   getExercise: ExerciseLibrary['getExercise'],
 ): () => Promise<void> {
   const { showMenu } = useDialogs();
-  const { dispatchAction } = useSessionActions();
+  const store = useSessionStore();
+
+  /** The block or the workout can end while the menu is open. */
+  async function changeSteps(
+    action: PlayerAction,
+    notice: string,
+  ): Promise<void> {
+    const { session, actions } = store.getState();
+    await actions.dispatchAction(action);
+    if (store.getState().session?.player.steps === session?.player.steps) {
+      throw new UserFacingError('That exercise has already finished');
+    }
+    showToast(notice);
+  }
 
   function getBlockName(blockIndex: number): string {
     const { kind, items } = player.blocks[blockIndex];
@@ -30,10 +44,11 @@ export function usePlayerMenu(
     return {
       label: 'Add set',
       icon: 'plus',
-      async onPress() {
-        await dispatchAction({ type: 'addSet', blockIndex });
-        showToast(`${getBlockName(blockIndex)}: ${addition}`);
-      },
+      onPress: () =>
+        changeSteps(
+          { type: 'addSet', blockIndex },
+          `${getBlockName(blockIndex)}: ${addition}`,
+        ),
     };
   }
 
@@ -41,10 +56,11 @@ export function usePlayerMenu(
     return {
       label: 'Do later',
       icon: 'arrow-collapse-down',
-      async onPress() {
-        await dispatchAction({ type: 'postponeBlock', blockIndex });
-        showToast(`${getBlockName(blockIndex)} moved to the end`);
-      },
+      onPress: () =>
+        changeSteps(
+          { type: 'postponeBlock', blockIndex },
+          `${getBlockName(blockIndex)} moved to the end`,
+        ),
     };
   }
 

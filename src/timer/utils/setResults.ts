@@ -36,7 +36,12 @@ export function recordPartialSet(player: Player, now: number): Player {
   }
   const elapsedSec = Math.floor(getStepElapsedMs(player, now) / 1000);
   const loggedSec = findResult(player, step)?.durationSec ?? 0;
-  return elapsedSec > loggedSec ? recordCurrentSet(player, now) : player;
+  if (elapsedSec <= loggedSec) {
+    return player;
+  }
+  // The target's reps and distance are for the whole time, so they were not reached.
+  const correction = { reps: null, distance: null };
+  return recordCurrentSet(correctSet(player, step.id, correction), now);
 }
 
 /** A weight carries to the exercise's later sets with the same target weight. */
