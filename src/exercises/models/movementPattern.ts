@@ -1,5 +1,5 @@
 /** Exercises that share a pattern are variants of one movement. */
-export const MOVEMENT_PATTERNS_BY_GROUP = {
+const MOVEMENT_PATTERNS_BY_GROUP = {
   push: [
     'horizontalPush',
     'verticalPush',

@@ -11,7 +11,7 @@ export const GRID_COLUMN_COUNT = 2;
 const MIN_COUNT_FOR_LETTER_HEADERS = 40;
 
 export type GridRow = { key: string } & (
-  | { kind: 'header'; title: string; exerciseCount: number }
+  | { kind: 'header'; title: string }
   | { kind: 'tiles'; exercises: Exercise[] }
   | { kind: 'deleted'; exercise: Exercise }
 );
@@ -70,8 +70,7 @@ function prependHeader(
   if (title === null || exercises.length === 0) {
     return rows;
   }
-  const exerciseCount = exercises.length;
-  return [{ kind: 'header', key: title, title, exerciseCount }, ...rows];
+  return [{ kind: 'header', key: title, title }, ...rows];
 }
 
 function toRows(section: GridSection): GridRow[] {

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Caption } from '../../../components/Caption';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { Section } from '../../../components/Section';
-import { formatNumber } from '../../../utils/formatNumber';
 import { GRID_COLUMN_COUNT, type GridRow } from '../../utils/gridRows';
 import { ExerciseTile } from '../ExerciseTile';
 import { DeletedExerciseRow } from './DeletedExerciseRow';
@@ -30,16 +28,7 @@ export function ExerciseGridRow({
 }: ExerciseGridRowProps): ReactElement {
   switch (row.kind) {
     case 'header':
-      return (
-        <Section
-          title={row.title}
-          trailing={
-            <Caption variant="callout">
-              {formatNumber(row.exerciseCount)}
-            </Caption>
-          }
-        />
-      );
+      return <Section title={row.title} />;
     case 'deleted':
       return <DeletedExerciseRow exercise={row.exercise} />;
     case 'tiles':
