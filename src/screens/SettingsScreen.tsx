@@ -2,6 +2,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Screen } from '../components/screen/Screen';
 import { ScreenScrollView } from '../components/screen/ScreenScrollView';
+import { SubscriptionSection } from '../subscription/components/SubscriptionSection';
 import type {
   RootStackParams,
   SettingsStackParams,
