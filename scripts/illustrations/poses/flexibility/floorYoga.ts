@@ -1,61 +1,15 @@
 import type { PosedExercise } from '../../pose/types';
 import { createMat } from '../../props/surroundings';
+import { addHandContacts } from './handContacts';
+import { KNEELING_SHIN } from './limbPoses';
 
 export const FLOOR_YOGA_POSES: PosedExercise[] = [
   {
-    slug: 'cobra-pose',
-    basePose: 'prone',
-    camera: { yawDeg: 58, pitchDeg: 6 },
-    primaryMuscles: ['abs', 'lowerBack'],
-    props: [createMat({ startZCm: -112, endZCm: 54 })],
-    keyPoses: [
-      {
-        isBodyStraight: false,
-        pelvisCm: [0, 11, 0],
-        pitchDeg: 68,
-        spineFlexionDeg: -62,
-        headPitchDeg: -16,
-        legs: {
-          upperDirection: [0, -0.12, -1],
-          lowerDirection: [0, 0, -1],
-          poleDirection: [0, -1, 0],
-          plantarFlexionDeg: 72,
-        },
-        arms: {
-          targetCm: [22, 0, 30],
-          handShape: 'flat',
-          poleDirection: [0.15, 0, -1],
-        },
-      },
-    ],
-  },
-  {
-    slug: 'camel-pose',
-    basePose: 'kneeling',
-    camera: { yawDeg: 78 },
-    primaryMuscles: ['abs', 'quads'],
-    props: [createMat({ startZCm: -78, endZCm: 30 })],
-    keyPoses: [
-      {
-        pelvisCm: [0, 49.3, 3],
-        pitchDeg: -18,
-        spineFlexionDeg: -62,
-        headPitchDeg: -28,
-        legs: { upperDirection: [0.03, -1, -0.07], lowerDirection: [0, 0, -1] },
-        arms: {
-          targetCm: [12, 15, -44],
-          bendDeg: 4,
-          poleDirection: [0.2, 0, -1],
-        },
-      },
-    ],
-  },
-  {
     slug: 'childs-pose',
     basePose: 'kneeling',
-    camera: { yawDeg: 72, pitchDeg: 20 },
-    primaryMuscles: ['lats', 'lowerBack'],
-    props: [createMat({ startZCm: -34, endZCm: 122 })],
+    camera: { yawDeg: 80, pitchDeg: 22 },
+    primaryMuscles: ['lats', 'lowerBack', 'glutes'],
+    props: [createMat({ startZCm: -32, endZCm: 120 })],
     keyPoses: [
       {
         pelvisCm: [0, 25.5, 0],
@@ -67,7 +21,7 @@ export const FLOOR_YOGA_POSES: PosedExercise[] = [
           lowerDirection: [-0.26, 0, -1],
         },
         arms: {
-          targetCm: [25, 0, 98],
+          targetCm: [25, 0, 99],
           handShape: 'flat',
           poleDirection: [1, -0.3, 0],
         },
@@ -77,40 +31,123 @@ export const FLOOR_YOGA_POSES: PosedExercise[] = [
   {
     slug: 'pigeon-pose',
     basePose: 'kneeling',
-    camera: { yawDeg: 70, pitchDeg: 26 },
-    primaryMuscles: ['glutes'],
-    props: [createMat({ startZCm: -110, endZCm: 100, halfWidthCm: 38 })],
-    sharedPose: {
-      pelvisCm: [0, 16, 0],
-      rightLeg: {
-        upperDirection: [0.3, -0.24, 0.92],
-        lowerDirection: [-0.92, 0.03, -0.38],
-        plantarFlexionDeg: 35,
-      },
-      leftLeg: {
-        upperDirection: [0, -0.24, -1],
-        lowerDirection: [0, 0, -1],
-        poleDirection: [0, -1, 0],
-      },
-    },
+    camera: { yawDeg: 64, pitchDeg: 14 },
+    primaryMuscles: [
+      { muscle: 'glutes', side: 'right' },
+      { muscle: 'abductors', side: 'right' },
+      { muscle: 'hipFlexors', side: 'left' },
+    ],
+    props: [createMat({ startZCm: -110, endZCm: 52, halfWidthCm: 52 })],
     keyPoses: [
       {
-        pitchDeg: 50,
-        spineFlexionDeg: -20,
-        headPitchDeg: -18,
-        arms: { targetCm: [15, 0, 46], handShape: 'flat' },
-      },
-      {
-        pitchDeg: 56,
-        spineFlexionDeg: 30,
-        headPitchDeg: 14,
+        pelvisCm: [0, 16, 0],
+        pitchDeg: 36,
+        spineFlexionDeg: -42,
+        headPitchDeg: -4,
+        rightLeg: {
+          upperDirection: [0.26, -0.23, 0.94],
+          lowerDirection: [-0.97, -0.02, -0.24],
+          plantarFlexionDeg: 45,
+        },
+        leftLeg: { ...KNEELING_SHIN, upperDirection: [-0.05, -0.24, -1] },
         arms: {
-          upperDirection: [-0.08, -1, 0.6],
-          lowerDirection: [-0.3, 0, 1],
-          thumbDirection: [0, 1, 0],
+          targetCm: [41, 11, -13],
+          handShape: 'open',
+          fingerDirection: [0.5, -0.66, 0.55],
+          thumbDirection: [-1, 0, 1],
         },
       },
     ],
-    thumbnailPoseIndex: 0,
+  },
+  {
+    slug: 'boat-pose',
+    basePose: 'supine',
+    camera: { yawDeg: 68, pitchDeg: 14 },
+    primaryMuscles: ['abs', 'obliques'],
+    props: [createMat({ startZCm: -50, endZCm: 70 })],
+    keyPoses: [
+      {
+        pelvisCm: [0, 11.5, 0],
+        pitchDeg: -36,
+        spineFlexionDeg: -2,
+        headPitchDeg: 22,
+        legs: {
+          upperDirection: [-0.02, 0.72, 0.7],
+          poleDirection: [0, 1, -1],
+          plantarFlexionDeg: 40,
+        },
+        arms: {
+          upperDirection: [0.04, 0, 1],
+          poleDirection: [0, -1, 0],
+          handShape: 'open',
+        },
+      },
+    ],
+  },
+  {
+    slug: 'corpse-pose',
+    basePose: 'supine',
+    camera: { yawDeg: 56, pitchDeg: 38 },
+    primaryMuscles: ['shoulders', 'chest', 'abs', 'quads'],
+    props: [createMat({ startZCm: -86, endZCm: 102, halfWidthCm: 50 })],
+    keyPoses: [
+      {
+        headPitchDeg: -10,
+        legs: {
+          upperDirection: [0.16, -0.06, 1],
+          poleDirection: [0.8, 1, 0],
+          plantarFlexionDeg: 25,
+        },
+        arms: {
+          upperDirection: [0.36, -0.18, 1],
+          lowerDirection: [0.4, -0.08, 1],
+          poleDirection: [0, -1, 0],
+          handShape: 'open',
+          thumbDirection: [1, 0.2, 0],
+        },
+      },
+    ],
+  },
+  addHandContacts(
+    {
+      slug: 'happy-baby-pose',
+      basePose: 'supine',
+      camera: { yawDeg: 56, pitchDeg: 16 },
+      primaryMuscles: ['adductors', 'glutes'],
+      props: [createMat({ startZCm: -86, endZCm: 30 })],
+      keyPoses: [
+        {
+          pelvisCm: [0, 14, 0],
+          pitchDeg: -102,
+          spineFlexionDeg: 16,
+          headPitchDeg: -14,
+          shoulderProtractionCm: 5,
+          legs: {
+            upperDirection: [0.46, 0.33, -0.82],
+            lowerDirection: [0.05, 1, 0.2],
+            plantarFlexionDeg: 0,
+          },
+        },
+      ],
+    },
+    {
+      arms: {
+        anchor: 'leftFoot',
+        offsetCm: [5, -4, -2],
+        poleDirection: [1, 0, 0],
+      },
+    },
+  ),
+  {
+    slug: 'cat-cow',
+    basePose: 'kneeling',
+    camera: { yawDeg: 90, pitchDeg: 10 },
+    primaryMuscles: ['lowerBack', 'lats', 'traps'],
+    props: [createMat({ startZCm: -70, endZCm: 76 })],
+    sharedPose: { arms: { targetCm: [20, 0, 43], handShape: 'flat' } },
+    keyPoses: [
+      { pitchDeg: 106, spineFlexionDeg: -52, headPitchDeg: -28 },
+      { pitchDeg: 39.5, spineFlexionDeg: 72, headPitchDeg: 30 },
+    ],
   },
 ];
