@@ -1,5 +1,4 @@
-import { expect, type Page } from '@playwright/test';
-import type { SmtpInbox } from '../dev/server/smtpInbox';
+import { expect, test, type Page } from '@playwright/test';
 import {
   getVisibleText,
   launchApp,
@@ -7,7 +6,7 @@ import {
   tapButton,
 } from './support/appActions';
 import { completeOneSetWorkout } from './support/playerActions';
-import { test } from './support/sharingFixtures';
+import { startSharingBackend } from './support/sharingBackend';
 import {
   createWorkout,
   draftWorkout,
@@ -16,11 +15,19 @@ import {
 
 const EMAIL = 'ada@example.com';
 
-async function signIn(page: Page, inbox: SmtpInbox) {
+let backend;
+
+test.beforeAll(async () => {
+  backend = await startSharingBackend();
+});
+test.beforeEach(({ context }) => backend.connectDevice(context));
+test.afterAll(() => backend?.stop());
+
+async function signIn(page: Page) {
   await fillField(page, 'Email address', EMAIL);
   await tapButton(page, 'Email me a code');
   await expect(getVisibleText(page, 'Check your email')).toBeVisible();
-  await fillField(page, 'Sign-in code', inbox.getSignInCode(EMAIL));
+  await fillField(page, 'Sign-in code', backend.getSignInCode(EMAIL));
 }
 
 async function previewCode(page: Page, code: string) {
@@ -31,8 +38,7 @@ async function previewCode(page: Page, code: string) {
 
 test('acceptance 11: a second device imports a code until it is revoked', async ({
   page,
-  recipientPage,
-  inbox,
+  browser,
 }) => {
   await launchApp(page);
   await draftWorkout(page, 'Push day', ['Barbell bench press', 'Plank']);
@@ -44,11 +50,14 @@ test('acceptance 11: a second device imports a code until it is revoked', async 
   await fillField(page, 'All sets rest', '15');
   await tapButton(page, 'Share');
   await tapButton(page, 'Publish');
-  await signIn(page, inbox);
+  await signIn(page);
   const code = await page
     .getByRole('group', { name: 'Share code' })
     .textContent();
 
+  const recipientContext = await browser.newContext();
+  await backend.connectDevice(recipientContext);
+  const recipientPage = await recipientContext.newPage();
   await launchApp(recipientPage);
   await previewCode(recipientPage, code);
   await tapButton(recipientPage, 'Save copy');
@@ -67,6 +76,7 @@ test('acceptance 11: a second device imports a code until it is revoked', async 
   await previewCode(recipientPage, code);
 
   await expect(getVisibleText(recipientPage, 'Code not found')).toBeVisible();
+  await recipientContext.close();
 });
 
 test('acceptance 12: offline, the tabs, the timer and logging work, and Share asks to connect', async ({

@@ -1,4 +1,6 @@
-export const IMPORT_LINK_PREFIX = 'repertoire://import/';
+import { URL_SCHEME } from '../../constants/appConfig';
+
+export const IMPORT_LINK_PREFIX = `${URL_SCHEME}://import/`;
 
 export function formatShareMessage(workoutName: string, code: string): string {
   return [
