@@ -2,12 +2,12 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Screen } from '../components/screen/Screen';
 import { ScreenScrollView } from '../components/screen/ScreenScrollView';
-import { SubscriptionSection } from '../subscription/components/SubscriptionSection';
 import type {
   RootStackParams,
   SettingsStackParams,
 } from '../navigation/routes';
 import { AccountSection } from '../sharing/components/AccountSection';
+import { SubscriptionSection } from '../subscription/components/SubscriptionSection';
 
 export function SettingsScreen(): ReactElement {
   const navigation =
@@ -19,6 +19,7 @@ export function SettingsScreen(): ReactElement {
           onSignIn={() => navigation.navigate('SignIn')}
           onOpenPublishedCodes={() => navigation.navigate('PublishedCodes')}
         />
+        <SubscriptionSection />
       </ScreenScrollView>
     </Screen>
   );
