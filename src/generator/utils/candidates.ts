@@ -7,6 +7,7 @@ import type { GenerationRequest } from '../models/generation';
 import {
   getMovementGroup,
   isBodyweightOnly,
+  isEasierVariant,
   trainsAnyBodyPart,
 } from './exerciseTraits';
 import { countLevelsBelowMaximum, getFocusBodyParts } from './matchExercises';
@@ -19,6 +20,13 @@ export interface Candidate {
   movementGroup: MovementGroup;
   /** Increases each time a similar exercise is selected. */
   penalty: number;
+}
+
+function getLevelPenalty(exercise: Exercise, criteria: Criteria): number {
+  const penaltyPerLevel = isEasierVariant(exercise)
+    ? PENALTIES.easierVariant
+    : PENALTIES.levelBelowMaximum;
+  return countLevelsBelowMaximum(exercise, criteria) * penaltyPerLevel;
 }
 
 export function createCandidates(
@@ -38,8 +46,7 @@ export function createCandidates(
     const penalty =
       drawRandom() * PENALTIES.maxRandom +
       getStylePenalty(exercise, criteria) +
-      countLevelsBelowMaximum(exercise, criteria) *
-        PENALTIES.levelBelowMaximum +
+      getLevelPenalty(exercise, criteria) +
       (hasEquipment && isBodyweightOnly(exercise)
         ? PENALTIES.unusedEquipment
         : 0) +

@@ -37,6 +37,11 @@ const MAIN_LIFT_PATTERNS: readonly MovementPattern[] = [
   'olympicLift',
 ];
 
+const EASIER_VARIANT_SLUGS = new Set<string | null>([
+  'knee-push-up',
+  'incline-push-up',
+]);
+
 /** Without a `movementPattern`, the type and the first body part decide. */
 export function getMovementGroup(exercise: Exercise): MovementGroup {
   if (exercise.type === 'cardio' || exercise.type === 'plyometric') {
@@ -63,6 +68,11 @@ export function isCountedInReps(exercise: Exercise): boolean {
 
 export function isWeighted(exercise: Exercise): boolean {
   return exercise.targetMetrics.includes('weight');
+}
+
+/** A variant for people who cannot yet do the full movement. */
+export function isEasierVariant(exercise: Exercise): boolean {
+  return exercise.isAssisted || EASIER_VARIANT_SLUGS.has(exercise.slug);
 }
 
 export function isBodyweightOnly(exercise: Exercise): boolean {

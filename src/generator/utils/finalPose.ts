@@ -2,18 +2,21 @@ import type { Exercise } from '../../exercises/models/exercise';
 import type { BlockTemplate } from '../../workouts/models/block';
 import type { GenerationRequest } from '../models/generation';
 import { clampValue } from './clampValue';
-import { createBlock, createTarget } from './plannedItems';
+import { createBlock, createTarget, listLockedExercises } from './plannedItems';
 
 export function isFinalPose(exercise: Exercise): boolean {
   return exercise.slug === 'corpse-pose';
 }
 
-/** The block that ends a yoga workout, or none if `matches` lacks its pose. */
+/** The block that ends a yoga workout, if its pose matches or is locked. */
 export function createFinalPoseBlocks(
   matches: readonly Exercise[],
-  { criteria, locksByExerciseId }: GenerationRequest,
+  request: GenerationRequest,
 ): BlockTemplate[] {
-  const exercise = matches.find(isFinalPose);
+  const { criteria, locksByExerciseId } = request;
+  const exercise =
+    matches.find(isFinalPose) ??
+    listLockedExercises(request, 'coolDown').find(isFinalPose);
   if (!exercise) {
     return [];
   }

@@ -9,6 +9,7 @@ export const PENALTIES = {
   sharedBodyPart: 2,
   /** A bodyweight exercise, when the user chose other equipment too. */
   unusedEquipment: 3,
+  easierVariant: 7,
   minorStyleMismatch: 7,
   maxRandom: 10,
   sharedFocusBodyPart: 10,

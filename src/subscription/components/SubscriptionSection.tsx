@@ -38,7 +38,7 @@ export function SubscriptionSection(): ReactElement {
           onPress={isActive ? undefined : () => setIsPaywallVisible(true)}
         />
         <ListRow
-          title="Restore"
+          title="Restore subscription"
           leading={<Icon name="restore" />}
           trailing={null}
           onPress={async () => {

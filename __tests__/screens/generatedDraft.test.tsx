@@ -1,0 +1,211 @@
+import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { listExercisePreferences } from '../../src/exercises/repositories/exerciseRepository';
+import { completeSession } from '../../src/logs/repositories/sessionRepository';
+import {
+  launchGeneratedDraft,
+  listDraftExercises,
+} from '../generator/generatorDriver';
+import {
+  flushUpdates,
+  getDatabase,
+  pressButton,
+  relaunchApp,
+} from '../support/appDriver';
+import { getBuiltIn } from '../support/builders';
+import { getSavedWorkout } from '../support/editorDriver';
+
+/** Matches only Jump rope, Double-under and Box jump. */
+const THREE_MATCHES = { equipment: ['jump-rope', 'box'] };
+
+async function excludeExercise(name) {
+  await pressButton(new RegExp(`^${name}`));
+  await pressButton('Exercise options');
+  await pressButton('Exclude for good');
+  await pressButton('Exclude');
+}
+
+test('a draft opens in the editor, named and marked as generated', async () => {
+  await launchGeneratedDraft();
+
+  expect(screen.getByLabelText('Workout name')).toHaveDisplayValue(
+    'Full-body HIIT',
+  );
+  expect(screen.getByText('Generated')).toBeOnTheScreen();
+});
+
+test('nothing is saved before Save or Start', async () => {
+  const services = await launchGeneratedDraft();
+  await flushUpdates(500);
+
+  expect(await getSavedWorkout(services)).toBeUndefined();
+});
+
+test.each(['Save', 'Start'])(
+  '%s stores the workout with its criteria',
+  async buttonName => {
+    const services = await launchGeneratedDraft();
+
+    await pressButton(buttonName);
+
+    expect(await getSavedWorkout(services)).toMatchObject({
+      isGenerated: true,
+      generatorParams: { style: 'hiit', durationMinutes: 20 },
+    });
+  },
+);
+
+test('Regenerate keeps only the locked exercise', async () => {
+  await launchGeneratedDraft();
+  const previousNames = listDraftExercises();
+  await pressButton(`Lock ${previousNames[1]}`);
+
+  await pressButton('Regenerate');
+
+  expect(
+    listDraftExercises().filter(name => previousNames.includes(name)),
+  ).toEqual([previousNames[1]]);
+});
+
+test('Undo restores the draft before Regenerate', async () => {
+  await launchGeneratedDraft();
+  const previousNames = listDraftExercises();
+  await pressButton('Regenerate');
+
+  await pressButton('Undo');
+
+  expect(listDraftExercises()).toEqual(previousNames);
+});
+
+test('a swap changes only its row', async () => {
+  await launchGeneratedDraft();
+  const [firstName, ...otherNames] = listDraftExercises();
+
+  await pressButton(`Swap ${firstName}`);
+
+  expect(listDraftExercises()).not.toContain(firstName);
+  expect(listDraftExercises().slice(1)).toEqual(otherNames);
+});
+
+test('a swap without an alternative says so', async () => {
+  await launchGeneratedDraft({ criteria: THREE_MATCHES });
+
+  await pressButton('Swap Box jump');
+
+  expect(
+    screen.getByText('No other exercise matches your filters.'),
+  ).toBeOnTheScreen();
+});
+
+test('an excluded exercise is replaced in the draft', async () => {
+  await launchGeneratedDraft();
+  const [firstName] = listDraftExercises();
+
+  await excludeExercise(firstName);
+
+  expect(listDraftExercises()).not.toContain(firstName);
+  expect(listDraftExercises()).toHaveLength(5);
+});
+
+test('excluding needs no subscription', async () => {
+  const services = await launchGeneratedDraft({ criteria: THREE_MATCHES });
+  services.billing.setSubscription('lapsed');
+
+  await excludeExercise('Box jump');
+
+  expect(await listExercisePreferences(await getDatabase(services))).toEqual([
+    {
+      exerciseId: getBuiltIn('box-jump').id,
+      isFavorite: false,
+      isExcluded: true,
+    },
+  ]);
+});
+
+describe('a draft that cannot fill the duration', () => {
+  const NOTICE = 'Only 3 exercises match, enough for 30 min';
+  const criteria = { ...THREE_MATCHES, durationMinutes: 60 };
+
+  test('says so', async () => {
+    await launchGeneratedDraft({ criteria });
+
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test('drops the notice once its duration is edited', async () => {
+    await launchGeneratedDraft({ criteria });
+
+    await pressButton('Add round');
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+});
+
+test('a draft takes the weight of the last similar set', async () => {
+  function seed(transaction, { clock }) {
+    const now = clock.now();
+    const session = {
+      id: randomUUID(),
+      workoutId: null,
+      workoutName: 'Legs',
+      state: 'completed',
+      startedAt: now,
+      endedAt: now,
+      localDate: '2027-01-08',
+      activeDurationSec: 60,
+      notes: null,
+    };
+    const set = {
+      id: randomUUID(),
+      sessionId: session.id,
+      exerciseId: getBuiltIn('wall-ball').id,
+      setIndex: 0,
+      sequenceIndex: 0,
+      reps: null,
+      weight: 9,
+      timeSec: 45,
+      distance: null,
+      completedAt: now,
+    };
+    return completeSession(transaction, session, [set]);
+  }
+
+  await launchGeneratedDraft({
+    criteria: { equipment: ['medicine-ball'] },
+    seed,
+  });
+
+  expect(
+    screen.getByRole('button', { name: /^Wall ball.*40 s · 9 kg/ }),
+  ).toBeOnTheScreen();
+});
+
+describe('after the subscription has lapsed', () => {
+  test.each(['Regenerate', 'Swap Box jump'])(
+    '%s shows the paywall',
+    async buttonName => {
+      const { billing } = await launchGeneratedDraft({
+        criteria: THREE_MATCHES,
+      });
+      billing.setSubscription('lapsed');
+
+      await pressButton(buttonName);
+
+      expect(
+        screen.getByRole('button', { name: 'Subscribe' }),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  test('a saved workout still opens', async () => {
+    const services = await launchGeneratedDraft();
+    const names = listDraftExercises();
+    await pressButton('Save');
+    services.billing.setSubscription('lapsed');
+
+    await relaunchApp(services);
+    await pressButton(/^Full-body HIIT/);
+
+    expect(listDraftExercises()).toEqual(names);
+  });
+});
