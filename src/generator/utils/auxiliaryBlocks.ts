@@ -13,6 +13,7 @@ import {
 } from './auxiliaryPhases';
 import { trainsAnyBodyPart } from './exerciseTraits';
 import { isFinalPose } from './finalPose';
+import { getFocusBodyParts } from './matchExercises';
 import { createBlock, createTarget, listLockedExercises } from './plannedItems';
 import { createSeededRandom } from './seededRandom';
 import { getPositionIndex } from './templates/stretchYoga';
@@ -109,7 +110,8 @@ export function createAuxiliaryBlocks(
   if (cardio) {
     selected.unshift(cardio);
   }
-  const trainedParts = rankBodyParts(mainExercises);
+  const focus = getFocusBodyParts(criteria);
+const trainedParts = rankBodyParts(mainExercises).filter(bodyPart => focus.length === 0 || focus.includes(bodyPart));
   while (selected.length < exerciseCount) {
     const next = findNextExercise(candidates, selected, trainedParts);
     if (!next) {

@@ -15,7 +15,8 @@ const COSTS = {
   extraRound: 0.04,
   uncoveredBodyPart: 1,
   blockRestPreferenceStep: 2,
-  roundOutsideRange: 10,
+  missingRound: 10,
+roundsAboveRange: 80,
   exerciseBelowBlockSize: 100,
   outsideTolerance: 1e7,
 };
@@ -60,8 +61,7 @@ function getRoundCost(roundCount: number, template: StyleTemplate): number {
   const missingCount = Math.min(...roundCounts) - roundCount;
   // Once extra rounds are necessary, the duration error decides how many.
   return missingCount > 0
-    ? missingCount * COSTS.roundOutsideRange
-    : COSTS.roundOutsideRange + roundCount * COSTS.extraRound;
+    ? missingCount * COSTS.missingRound : COSTS.roundsAboveRange + roundCount * COSTS.extraRound;
 }
 
 /** In ascending order of cost. */

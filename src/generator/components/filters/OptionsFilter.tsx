@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ListCard } from '../../../components/ListCard';
 import { Section } from '../../../components/Section';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
 import {
   DIFFICULTY_LEVELS,
@@ -40,12 +39,10 @@ export function OptionsFilter({
   return (
     <>
       <Section title="Highest level">
-        <SegmentedControl
-          label="Highest level"
+        <ChipGroup role="radio"
           options={DIFFICULTY_LEVELS}
           getLabel={level => DIFFICULTY_LEVEL_LABELS[level]}
-          selectedOption={criteria.maxLevel ?? DEFAULT_MAX_LEVEL}
-          onSelect={maxLevel => onChange({ maxLevel })}
+          selectedOptions={[criteria.maxLevel ?? DEFAULT_MAX_LEVEL]} onPress={maxLevel => onChange({ maxLevel })}
         />
       </Section>
       <Section title="Options">
