@@ -85,10 +85,14 @@ describe('the order of adjustments', () => {
   });
 
   test('adds no sets while matches remain', () => {
-expect(describeTabata(5)).toEqual({ exerciseCount: 2, setCount: 5, restSec: 30 });
-});
+    expect(describeTabata(5)).toEqual({
+      exerciseCount: 2,
+      setCount: 5,
+      restSec: 30,
+    });
+  });
 
-test('adds rounds when the matches run out', () => {
+  test('adds rounds when the matches run out', () => {
     const draft = generateDraft(
       { durationMinutes: 24 },
       { exercises: THREE_EXERCISES },

@@ -47,3 +47,14 @@ export function generateDrafts(criteria = {}, request = {}) {
 export function toIdSet(...slugs) {
   return new Set(slugs.map(slug => getBuiltIn(slug).id));
 }
+
+export const filterByBodyParts = (exercises, bodyParts) =>
+  exercises.filter(exercise =>
+    exercise.bodyParts.some(part => bodyParts.includes(part)),
+  );
+
+export function expectEveryDraft(drafts, isValid) {
+  expect(
+    drafts.filter(draft => !isValid(draft)).map(draft => draft.slugs),
+  ).toEqual([]);
+}

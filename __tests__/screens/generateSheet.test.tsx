@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchGenerateSheet } from '../generator/generatorDriver';
+import { launchGenerateSheet } from '../support/generatorDriver';
 import {
   flushUpdates,
   launchApp,
@@ -49,9 +49,11 @@ test('a shortcut selects its body parts', async () => {
 });
 
 test('a row summarizes its filter', async () => {
-await launchGenerateSheet({ criteria: { equipment: ['bodyweight', 'band', 'box'] } });
+  await launchGenerateSheet({
+    criteria: { equipment: ['bodyweight', 'band', 'box'] },
+  });
 
-expect(screen.getByText('Bodyweight + 2')).toBeOnTheScreen();
+  expect(screen.getByText('Bodyweight + 2')).toBeOnTheScreen();
 });
 
 test('Reset clears the open filter', async () => {

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { listExercisePreferences } from '../../src/exercises/repositories/exerciseRepository';
-import { completeSession } from '../../src/logs/repositories/sessionRepository';
 import {
   launchGeneratedDraft,
   listDraftExercises,
-} from '../generator/generatorDriver';
+} from '../support/generatorDriver';
 import {
   flushUpdates,
   getDatabase,
@@ -14,6 +12,7 @@ import {
 } from '../support/appDriver';
 import { getBuiltIn } from '../support/builders';
 import { getSavedWorkout } from '../support/editorDriver';
+import { logSession } from '../support/logBuilders';
 
 /** Matches only Jump rope, Double-under and Box jump. */
 const THREE_MATCHES = { equipment: ['jump-rope', 'box'] };
@@ -142,41 +141,22 @@ describe('a draft that cannot fill the duration', () => {
 });
 
 test('a draft takes the weight of the last similar set', async () => {
-  function seed(transaction, { clock }) {
-    const now = clock.now();
-    const session = {
-      id: randomUUID(),
-      workoutId: null,
-      workoutName: 'Legs',
-      state: 'completed',
-      startedAt: now,
-      endedAt: now,
-      localDate: '2027-01-08',
-      activeDurationSec: 60,
-      notes: null,
-    };
-    const set = {
-      id: randomUUID(),
-      sessionId: session.id,
-      exerciseId: getBuiltIn('wall-ball').id,
-      setIndex: 0,
-      sequenceIndex: 0,
-      reps: null,
-      weight: 9,
-      timeSec: 45,
-      distance: null,
-      completedAt: now,
-    };
-    return completeSession(transaction, session, [set]);
-  }
+  const loggedSet = {
+    exercise: getBuiltIn('wall-ball'),
+    timeSec: 45,
+    weight: 9,
+  };
+  const seed = transaction =>
+    logSession(transaction, '2027-01-04T18:00', [loggedSet]);
 
   await launchGeneratedDraft({
     criteria: { equipment: ['medicine-ball'] },
     seed,
   });
 
-  expect(
-    screen.getByRole('button', { name: /^Wall ball/ })).toHaveTextContent(/9\skg/);
+  expect(screen.getByRole('button', { name: /^Wall ball/ })).toHaveTextContent(
+    /9\skg/,
+  );
 });
 
 describe('after the subscription has lapsed', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { unavailableBilling } from '../../src/services/billing';
-import { launchGenerateSheet } from '../generator/generatorDriver';
+import { launchGenerateSheet } from '../support/generatorDriver';
 import {
   launchApp,
   openTab,

@@ -9,6 +9,7 @@ import { Screen } from '../components/screen/Screen';
 import { ScreenList } from '../components/screen/ScreenList';
 import { accent, spacing } from '../constants/theme';
 import { GenerateSheet } from '../generator/components/GenerateSheet';
+import { useSheet } from '../hooks/useSheet';
 import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
 import { useWorkoutEditorNavigation } from '../navigation/hooks/useWorkoutEditorNavigation';
 import { DraftNotices } from '../workouts/components/DraftNotices';
@@ -20,7 +21,7 @@ export function WorkoutsScreen(): ReactElement {
   const { openNewWorkout, openDraft } = useWorkoutEditorNavigation();
   const [searchText, setSearchText] = useState('');
   const { items, loadNextPage } = useWorkoutSummaries({ searchText });
-  const [isGenerateVisible, setIsGenerateVisible] = useState(false);
+  const generateSheet = useSheet();
 
   const emptyState = searchText ? (
     <EmptyState
@@ -39,7 +40,7 @@ export function WorkoutsScreen(): ReactElement {
         variant="tinted"
         icon="star-four-points"
         label="Generate"
-        onPress={() => setIsGenerateVisible(true)}
+        onPress={generateSheet.openSheet}
       />
     </EmptyState>
   );
@@ -59,7 +60,7 @@ export function WorkoutsScreen(): ReactElement {
             icon="star-four-points"
             iconColor={accent.color}
             label="Generate workout"
-            onPress={() => setIsGenerateVisible(true)}
+            onPress={generateSheet.openSheet}
           />
           <IconButton
             variant="accent"
@@ -91,11 +92,7 @@ export function WorkoutsScreen(): ReactElement {
         }
         ListEmptyComponent={items ? emptyState : <LoadingState />}
       />
-      <GenerateSheet
-        isVisible={isGenerateVisible}
-        onClose={() => setIsGenerateVisible(false)}
-        onGenerated={openDraft}
-      />
+      <GenerateSheet {...generateSheet.sheetProps} onGenerated={openDraft} />
     </Screen>
   );
 }

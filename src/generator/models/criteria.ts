@@ -15,7 +15,7 @@ export const MIN_MATCH_COUNT = 3;
 export const DEFAULT_MAX_LEVEL: DifficultyLevel = 'intermediate';
 
 /** An empty list means any. */
-export const criteriaSchema = z.object({
+const criteriaSchema = z.object({
   style: z.enum(GENERATOR_STYLES),
   durationMinutes: z.int().min(MIN_DURATION_MINUTES).max(MAX_DURATION_MINUTES),
   bodyParts: z.array(z.enum(BODY_PARTS)),

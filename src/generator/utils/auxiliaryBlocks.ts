@@ -111,7 +111,9 @@ export function createAuxiliaryBlocks(
     selected.unshift(cardio);
   }
   const focus = getFocusBodyParts(criteria);
-const trainedParts = rankBodyParts(mainExercises).filter(bodyPart => focus.length === 0 || focus.includes(bodyPart));
+  const trainedParts = rankBodyParts(mainExercises).filter(
+    bodyPart => focus.length === 0 || focus.includes(bodyPart),
+  );
   while (selected.length < exerciseCount) {
     const next = findNextExercise(candidates, selected, trainedParts);
     if (!next) {

@@ -16,7 +16,7 @@ const COSTS = {
   uncoveredBodyPart: 1,
   blockRestPreferenceStep: 2,
   missingRound: 10,
-roundsAboveRange: 80,
+  roundsAboveRange: 80,
   exerciseBelowBlockSize: 100,
   outsideTolerance: 1e7,
 };
@@ -61,7 +61,8 @@ function getRoundCost(roundCount: number, template: StyleTemplate): number {
   const missingCount = Math.min(...roundCounts) - roundCount;
   // Once extra rounds are necessary, the duration error decides how many.
   return missingCount > 0
-    ? missingCount * COSTS.missingRound : COSTS.roundsAboveRange + roundCount * COSTS.extraRound;
+    ? missingCount * COSTS.missingRound
+    : COSTS.roundsAboveRange + roundCount * COSTS.extraRound;
 }
 
 /** In ascending order of cost. */

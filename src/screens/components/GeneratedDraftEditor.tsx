@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ExerciseLibrary } from '../../exercises/hooks/useExerciseLibrary';
 import { DurationMismatchNotice } from '../../generator/components/DurationMismatchNotice';
 import { GeneratedDraftButtons } from '../../generator/components/GeneratedDraftButtons';
@@ -7,6 +7,7 @@ import { GeneratedDraftContext } from '../../generator/hooks/GeneratedDraftConte
 import { useGeneratedDraft } from '../../generator/hooks/useGeneratedDraft';
 import type { WorkoutGenerator } from '../../generator/hooks/useWorkoutGenerator';
 import type { GeneratorParams } from '../../generator/models/criteria';
+import { useSheet } from '../../hooks/useSheet';
 import { PaywallSheet } from '../../subscription/components/PaywallSheet';
 import { DraftEditor } from './DraftEditor';
 
@@ -22,13 +23,13 @@ export function GeneratedDraftEditor({
   generator,
   params: { durationMismatch, ...criteria },
 }: GeneratedDraftEditorProps): ReactElement {
-  const [isPaywallVisible, setIsPaywallVisible] = useState(false);
+  const paywall = useSheet();
   const { itemActions, getItemMenuOptions, regenerateDraft } =
     useGeneratedDraft({
       criteria,
       generator,
       library,
-      onSubscriptionRequired: () => setIsPaywallVisible(true),
+      onSubscriptionRequired: paywall.openSheet,
     });
   return (
     <GeneratedDraftContext value={itemActions}>
@@ -49,10 +50,7 @@ export function GeneratedDraftEditor({
           />
         )}
       />
-      <PaywallSheet
-        isVisible={isPaywallVisible}
-        onClose={() => setIsPaywallVisible(false)}
-      />
+      <PaywallSheet {...paywall.sheetProps} />
     </GeneratedDraftContext>
   );
 }

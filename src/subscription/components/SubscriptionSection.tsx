@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
@@ -7,6 +7,7 @@ import { Section } from '../../components/Section';
 import { showToast } from '../../components/toast';
 import { accent, colors } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
+import { useSheet } from '../../hooks/useSheet';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { useEntitlementActions } from '../hooks/useEntitlement';
 import { PLAN_NAME, STORED_ENTITLEMENT } from '../models/entitlement';
@@ -25,7 +26,7 @@ export function SubscriptionSection(): ReactElement {
   const now = useServices().clock.now();
   const entitlement = useStoredValue(STORED_ENTITLEMENT);
   const { restoreSubscription } = useEntitlementActions();
-  const [isPaywallVisible, setIsPaywallVisible] = useState(false);
+  const paywall = useSheet();
   const isActive = isCachedEntitlementActive(entitlement, now);
 
   return (
@@ -35,7 +36,7 @@ export function SubscriptionSection(): ReactElement {
           title={PLAN_NAME}
           subtitle={describeEntitlement(entitlement, now)}
           leading={<Icon name="star-four-points" color={accent.color} />}
-          onPress={isActive ? undefined : () => setIsPaywallVisible(true)}
+          onPress={isActive ? undefined : paywall.openSheet}
         />
         <ListRow
           title="Restore subscription"
@@ -56,10 +57,7 @@ export function SubscriptionSection(): ReactElement {
           />
         )}
       </ListCard>
-      <PaywallSheet
-        isVisible={isPaywallVisible}
-        onClose={() => setIsPaywallVisible(false)}
-      />
+      <PaywallSheet {...paywall.sheetProps} />
     </Section>
   );
 }

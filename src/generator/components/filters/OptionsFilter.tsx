@@ -39,10 +39,12 @@ export function OptionsFilter({
   return (
     <>
       <Section title="Highest level">
-        <ChipGroup role="radio"
+        <ChipGroup
+          role="radio"
           options={DIFFICULTY_LEVELS}
           getLabel={level => DIFFICULTY_LEVEL_LABELS[level]}
-          selectedOptions={[criteria.maxLevel ?? DEFAULT_MAX_LEVEL]} onPress={maxLevel => onChange({ maxLevel })}
+          selectedOptions={[criteria.maxLevel ?? DEFAULT_MAX_LEVEL]}
+          onPress={maxLevel => onChange({ maxLevel })}
         />
       </Section>
       <Section title="Options">

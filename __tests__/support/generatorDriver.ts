@@ -3,8 +3,8 @@ import {
   DEFAULT_CRITERIA,
   STORED_CRITERIA,
 } from '../../src/generator/models/criteria';
-import { launchApp, pressButton } from '../support/appDriver';
-import { createTestServices } from '../support/testServices';
+import { launchApp, pressButton } from './appDriver';
+import { createTestServices } from './testServices';
 
 /** Launches the app and opens the Generate sheet with `criteria` remembered. */
 export async function launchGenerateSheet({
