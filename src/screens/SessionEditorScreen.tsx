@@ -68,7 +68,7 @@ export function SessionEditorScreen({
   const initialDraft = useInitialDraft(params);
   const library = useExerciseLibrary();
   const isNew = params.sessionId === undefined;
-  const title = isNew ? 'Log a past workout' : 'Edit session';
+  const title = isNew ? 'Past workout' : 'Edit session';
 
   if (!initialDraft || !library) {
     return (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { accent, colors } from '../../constants/theme';
+import { useSheet } from '../../hooks/useSheet';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
@@ -33,22 +34,18 @@ export function WheelField<Value>({
   valueText,
   renderWheels,
 }: WheelFieldProps<Value> & WheelContent<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const { sheetProps, openSheet } = useSheet();
   const [draft, setDraft] = useState(value);
 
-  function openSheet(): void {
+  function editValue(): void {
     Keyboard.dismiss();
     setDraft(value);
-    setIsOpen(true);
-  }
-
-  function closeSheet(): void {
-    setIsOpen(false);
+    openSheet();
   }
 
   function confirmDraft(): void {
     onChange(draft);
-    closeSheet();
+    sheetProps.onClose();
   }
 
   return (
@@ -63,12 +60,12 @@ export function WheelField<Value>({
             colorPair={{ color, tint: colors.field }}
           />
         }
-        onPress={openSheet}
+        onPress={editValue}
       />
-      <Sheet isVisible={isOpen} onClose={closeSheet}>
+      <Sheet {...sheetProps}>
         <SheetPage
           title={label}
-          onClose={closeSheet}
+          onClose={sheetProps.onClose}
           footer={<Button label="Done" onPress={confirmDraft} />}
         >
           {renderWheels(draft, setDraft)}

@@ -8,6 +8,8 @@ import { formatTimeOfDay } from '../../utils/formatDate';
 import type { SessionDetail } from '../models/session';
 
 const PICTURE_SIZE = 88;
+/** A longer name is set in a smaller style. */
+const MAX_TITLE_LENGTH = 24;
 
 export function SessionHeader({
   session,
@@ -15,6 +17,7 @@ export function SessionHeader({
   session: SessionDetail;
 }): ReactElement {
   const [firstLog] = session.exerciseLogs;
+  const isNameLong = session.workoutName.length > MAX_TITLE_LENGTH;
   return (
     <View style={styles.header}>
       {firstLog && (
@@ -26,7 +29,7 @@ export function SessionHeader({
         </View>
       )}
       <View style={styles.text}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isNameLong ? 'section' : 'title'}>
           {session.workoutName}
         </AppText>
         <Caption variant="body">

@@ -9,6 +9,8 @@ import { toRoundedDurationQuantity } from '../../utils/formatDuration';
 import { formatCount } from '../../utils/formatNumber';
 import type { SessionSummary } from '../models/session';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface SessionRowProps {
   session: SessionSummary;
   /** Shows the day in place of the time of day. */
@@ -35,7 +37,7 @@ export function SessionRow({
           {recordCount > 0 && ' · '}
           {recordCount > 0 && (
             <Caption color={metricColors.record.color}>
-              {formatCount(recordCount, 'PR')}
+              {formatCount(recordCount, 'PR').replace(' ', NO_BREAK_SPACE)}
             </Caption>
           )}
         </>

@@ -18,7 +18,6 @@ export function useTrackingMenu(): (exerciseId: string) => Promise<void> {
     const loggedMetrics = bests.map(best => best.metric);
     await showMenu({
       title: exercise.name,
-      message: 'What do you want to track?',
       options: rankMetrics(exercise, loggedMetrics).map(metric => ({
         label: getBestLabel(exercise, metric),
         onPress: () => setTracked({ exerciseId, metric }, true),

@@ -10,6 +10,8 @@ import { formatNumber } from '../../utils/formatNumber';
 
 /** Rounding both ends outwards can add one more section. */
 const TARGET_SECTION_COUNT = 3;
+/** Of the highest value. Keeps a small fluctuation from filling the plot. */
+const MIN_SPAN_FRACTION = 0.1;
 
 const INTEGER_STEPS = [1, 10, 100, 1000].flatMap(power => [
   power,
@@ -50,8 +52,8 @@ export function createValueAxis(
   const unit = selectInputUnit(metric, Math.max(...storedValues), units);
   const lowest = toAxisValue(Math.min(...storedValues), unit);
   const highest = toAxisValue(Math.max(...storedValues), unit);
-  // Equal values need a margin, or the axis would have no height.
-  const margin = lowest === highest ? highest / 20 || 1 : 0;
+  const minSpan = highest === 0 ? 1 : highest * MIN_SPAN_FRACTION;
+  const margin = Math.max(0, minSpan - (highest - lowest)) / 2;
   const steps = STEPS_BY_UNIT[unit] ?? INTEGER_STEPS;
   const minStep = (highest - lowest + 2 * margin) / TARGET_SECTION_COUNT;
   const step = steps.find(candidate => candidate >= minStep) ?? minStep;

@@ -16,7 +16,7 @@ import { ChartHeadline } from './ChartHeadline';
 import { ProgressPlot } from './ProgressPlot';
 
 /** Keeps the range control in place while the content above it changes. */
-const CONTENT_MIN_HEIGHT = 294;
+const CONTENT_MIN_HEIGHT = 307;
 
 const EMPTY_MESSAGES: Record<Metric, string> = {
   reps: 'Log a set with reps to start this chart.',
