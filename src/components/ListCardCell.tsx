@@ -41,7 +41,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.card,
   },
-  separator: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  // Lies below the overlap, which a recycled neighbour may paint over.
+  separator: {
+    position: 'absolute',
+    top: 1,
+    left: spacing.lg,
+    right: spacing.lg,
+  },
   first: {
     paddingTop: spacing.xxs,
     borderTopLeftRadius: radii.card,

@@ -20,9 +20,9 @@ test.each([
 });
 
 test('has round labels in pounds', () => {
-  const values = [135, 145].map(pounds => toStoredValue(pounds, 'lb'));
+  const values = [115, 130].map(pounds => toStoredValue(pounds, 'lb'));
   expect(createValueAxis('weight', values, DEFAULT_SETTINGS.us).labels).toEqual(
-    ['135', '140', '145'],
+    ['115', '120', '125', '130'],
   );
 });
 
