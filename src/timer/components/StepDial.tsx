@@ -3,6 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { accent, colors, metricColors, radii } from '../../constants/theme';
 import { ExerciseAnimation } from '../../exercises/components/ExerciseAnimation';
+import { listKeyPoses } from '../../exercises/components/keyPoses';
 import type { Exercise } from '../../exercises/models/exercise';
 import type { Player } from '../models/player';
 import {
@@ -41,9 +42,10 @@ export function StepDial({ player, exercise }: StepDialProps): ReactElement {
   const [layout, setLayout] = useState(INITIAL_LAYOUT);
   const { isStacked, ringSize } = layout;
   const strokeWidth = ringSize * STROKE_TO_SIZE_RATIO;
-  const pictureStyle = exercise.photoFileName
-    ? [styles.photo, { margin: 2 * strokeWidth }]
-    : { margin: ringSize * PICTURE_INSET_TO_SIZE_RATIO };
+  const isIllustrated = listKeyPoses(exercise).length > 0;
+  const pictureStyle = isIllustrated
+    ? { margin: ringSize * PICTURE_INSET_TO_SIZE_RATIO }
+    : [styles.roundPicture, { margin: 2 * strokeWidth }];
   const isPaused = player.pausedAt !== null;
   const { label, ...colorPair } =
     APPEARANCES[isPaused ? 'paused' : getCurrentStep(player).kind];
@@ -100,7 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   row: { flexDirection: 'row' },
-  photo: { overflow: 'hidden', borderRadius: radii.pill },
+  roundPicture: { overflow: 'hidden', borderRadius: radii.pill },
   clock: { alignItems: 'center' },
   clockInRow: { flex: 1 },
   label: { height: DIAL_LABEL_HEIGHT, justifyContent: 'flex-end' },
