@@ -29,7 +29,7 @@ export const BALANCE_POSES: PosedExercise[] = [
         leftLeg: {
           upperDirection: [0.8, -0.3, 0.5],
           lowerDirection: [-0.84, -0.18, -0.5],
-          plantarFlexionDeg: 8,
+          plantarFlexionDeg: 18,
         },
         arms: PRAYER_ARM,
       },

@@ -31,7 +31,7 @@ export const FLOOR_YOGA_POSES: PosedExercise[] = [
   {
     slug: 'pigeon-pose',
     basePose: 'kneeling',
-    camera: { yawDeg: 64, pitchDeg: 14 },
+    camera: { yawDeg: 63, pitchDeg: 18 },
     primaryMuscles: [
       { muscle: 'glutes', side: 'right' },
       { muscle: 'abductors', side: 'right' },
@@ -41,8 +41,8 @@ export const FLOOR_YOGA_POSES: PosedExercise[] = [
     keyPoses: [
       {
         pelvisCm: [0, 16, 0],
-        pitchDeg: 36,
-        spineFlexionDeg: -42,
+        pitchDeg: 32,
+        spineFlexionDeg: -38,
         headPitchDeg: -4,
         rightLeg: {
           upperDirection: [0.26, -0.23, 0.94],
@@ -51,7 +51,7 @@ export const FLOOR_YOGA_POSES: PosedExercise[] = [
         },
         leftLeg: { ...KNEELING_SHIN, upperDirection: [-0.05, -0.24, -1] },
         arms: {
-          targetCm: [41, 11, -13],
+          targetCm: [42, 11, -7],
           handShape: 'open',
           fingerDirection: [0.5, -0.66, 0.55],
           thumbDirection: [-1, 0, 1],

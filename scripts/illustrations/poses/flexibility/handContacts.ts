@@ -30,7 +30,7 @@ const BONES = {
   shin: { limbs: 'legs', start: 'middle', end: 'end' },
 } as const;
 
-interface HandContact extends Omit<ArmPose, 'targetCm' | 'space'> {
+export interface HandContact extends Omit<ArmPose, 'targetCm' | 'space'> {
   anchor: Anchor;
   /** From anchor to the hand's target. x is negated for the right hand. */
   offsetCm?: Triple;

@@ -191,7 +191,5 @@ export const SEATED_STRETCH_POSES: PosedExercise[] = [
         ],
       },
     ],
-    // Only the feet move, and the check measures no joint beyond the ankle.
-    waivedChecks: ['jointTravelCm'],
   },
 ];

@@ -1,11 +1,20 @@
-import type { ArmPose, PosedExercise } from '../../pose/types';
+import type { ArmPose, Pose, PosedExercise } from '../../pose/types';
 import { createArcArrow, createArrow } from '../../props/motionArrows';
 import { createMat } from '../../props/surroundings';
-import { addHandContacts, createBoneAnchor } from './handContacts';
+import {
+  addHandContacts,
+  createBoneAnchor,
+  type HandContact,
+} from './handContacts';
 import { EXTENDED_LEG } from './limbPoses';
 
 const FULL_LENGTH_MAT = createMat({ startZCm: -86, endZCm: 102 });
-const HEAD_ON_FLOOR_DEG = -10;
+const LYING_FLAT: Pose = { headPitchDeg: -10, legs: EXTENDED_LEG };
+const HAND_BEHIND_RIGHT_THIGH: HandContact = {
+  anchor: createBoneAnchor('right', 'thigh', 0.85),
+  offsetCm: [5, 0, 6],
+  poleDirection: [1, -0.3, 0],
+};
 const ARM_ON_FLOOR: ArmPose = {
   targetCm: [32, 0, 9],
   handShape: 'flat',
@@ -22,8 +31,7 @@ export const SUPINE_STRETCH_POSES: PosedExercise[] = [
       props: [FULL_LENGTH_MAT],
       keyPoses: [
         {
-          headPitchDeg: HEAD_ON_FLOOR_DEG,
-          leftLeg: EXTENDED_LEG,
+          ...LYING_FLAT,
           rightLeg: {
             upperDirection: [0, 0.66, -0.75],
             lowerDirection: [0, -0.02, 1],
@@ -57,7 +65,7 @@ export const SUPINE_STRETCH_POSES: PosedExercise[] = [
       props: [createMat({ startZCm: -86, endZCm: 44 })],
       keyPoses: [
         {
-          headPitchDeg: HEAD_ON_FLOOR_DEG,
+          ...LYING_FLAT,
           leftLeg: {
             upperDirection: [-0.05, 0.93, -0.36],
             lowerDirection: [0, 0.1, 1],
@@ -93,9 +101,8 @@ export const SUPINE_STRETCH_POSES: PosedExercise[] = [
       props: [FULL_LENGTH_MAT],
       keyPoses: [
         {
-          headPitchDeg: HEAD_ON_FLOOR_DEG,
+          ...LYING_FLAT,
           shoulderProtractionCm: 2,
-          leftLeg: EXTENDED_LEG,
           rightLeg: {
             upperDirection: [0, 1, -0.18],
             poleDirection: [0, 0, -1],
@@ -105,16 +112,8 @@ export const SUPINE_STRETCH_POSES: PosedExercise[] = [
       ],
     },
     {
-      rightArm: {
-        anchor: createBoneAnchor('right', 'thigh', 0.85),
-        offsetCm: [5, 0, 6],
-        poleDirection: [1, -0.3, 0],
-      },
-      leftArm: {
-        anchor: createBoneAnchor('right', 'thigh', 0.85),
-        offsetCm: [5, 0, 6],
-        poleDirection: [1, -0.3, 0],
-      },
+      rightArm: HAND_BEHIND_RIGHT_THIGH,
+      leftArm: HAND_BEHIND_RIGHT_THIGH,
     },
   ),
   {
@@ -126,11 +125,7 @@ export const SUPINE_STRETCH_POSES: PosedExercise[] = [
       { muscle: 'hamstrings', side: 'right' },
     ],
     props: [FULL_LENGTH_MAT],
-    sharedPose: {
-      headPitchDeg: HEAD_ON_FLOOR_DEG,
-      arms: ARM_ON_FLOOR,
-      legs: EXTENDED_LEG,
-    },
+    sharedPose: { ...LYING_FLAT, arms: ARM_ON_FLOOR },
     keyPoses: [
       {},
       {
