@@ -6,6 +6,8 @@ import type {
   RootStackParams,
   SettingsStackParams,
 } from '../navigation/routes';
+import { AboutSection } from '../settings/components/AboutSection';
+import { PreferencesSection } from '../settings/components/PreferencesSection';
 import { AccountSection } from '../sharing/components/AccountSection';
 import { SubscriptionSection } from '../subscription/components/SubscriptionSection';
 
@@ -15,11 +17,13 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" titleMode="large">
       <ScreenScrollView>
+        <PreferencesSection />
         <AccountSection
           onSignIn={() => navigation.navigate('SignIn')}
           onOpenPublishedCodes={() => navigation.navigate('PublishedCodes')}
         />
         <SubscriptionSection />
+        <AboutSection onOpenPrivacy={() => navigation.navigate('Privacy')} />
       </ScreenScrollView>
     </Screen>
   );
