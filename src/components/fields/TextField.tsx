@@ -42,6 +42,8 @@ export function TextField({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         cursorColor={accent.color}
+        // A multiline field grows, so iOS scrolls the screen to keep its caret visible.
+        scrollEnabled={inputProps.multiline ? false : undefined}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
