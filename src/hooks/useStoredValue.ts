@@ -1,4 +1,9 @@
-import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { ZodType } from 'zod';
 import { useServices } from '../contexts/ServicesContext';
@@ -11,8 +16,10 @@ interface StoredValue<Value> {
   schema: ZodType<Value>;
 }
 
+const QUERY_KEY_PREFIX = 'storedValue';
+
 function getQueryKey(storageKey: string): QueryKey {
-  return ['storedValue', storageKey];
+  return [QUERY_KEY_PREFIX, storageKey];
 }
 
 /** The query's result is null if the value is absent or violates its schema. */
@@ -60,4 +67,11 @@ export function useStoredValueWriter<Value>({
     },
     [key, keyValueStorage, queryClient],
   );
+}
+
+/** Reads every cached value again, after a write that bypassed the hooks. */
+export async function refetchStoredValues(
+  queryClient: QueryClient,
+): Promise<void> {
+  await queryClient.refetchQueries({ queryKey: [QUERY_KEY_PREFIX] });
 }

@@ -4,17 +4,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useStoredValueWriter } from '../../hooks/useStoredValue';
 import type { PhotoSource } from '../../services/photoPicker';
 import { UserFacingError } from '../../utils/UserFacingError';
-import { exerciseDraftSchema } from '../models/exerciseDraft';
+import { STORED_EXERCISE_DRAFT } from '../models/exerciseDraft';
 import type { ExerciseFormState } from './useExerciseForm';
-
-/**
- * The draft of a form that opened another app. Android can end this app behind
- * the camera, and iOS does when its camera permission changes.
- */
-export const STORED_EXERCISE_DRAFT = {
-  key: 'exerciseDraft',
-  schema: exerciseDraftSchema,
-};
 
 export interface DraftPhoto {
   isPicking: boolean;

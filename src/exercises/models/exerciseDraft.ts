@@ -16,5 +16,14 @@ export const exerciseDraftSchema = exerciseSchema.extend({
 });
 export type ExerciseDraft = z.infer<typeof exerciseDraftSchema>;
 
+/**
+ * The draft of a form that opened another app. Android can end this app behind
+ * the camera, and iOS does when its camera permission changes.
+ */
+export const STORED_EXERCISE_DRAFT = {
+  key: 'exerciseDraft',
+  schema: exerciseDraftSchema,
+};
+
 /** A message per invalid field, by field name. */
 export type DraftErrors = Partial<Record<string, string>>;

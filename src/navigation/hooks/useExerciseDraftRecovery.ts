@@ -3,10 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { showErrorToast } from '../../components/toast';
 import { useDatabase } from '../../contexts/DatabaseContext';
 import { useServices } from '../../contexts/ServicesContext';
-import {
-  STORED_EXERCISE_DRAFT,
-  throwPhotoError,
-} from '../../exercises/hooks/useDraftPhoto';
+import { throwPhotoError } from '../../exercises/hooks/useDraftPhoto';
+import { STORED_EXERCISE_DRAFT } from '../../exercises/models/exerciseDraft';
 import { listExerciseSummaries } from '../../exercises/repositories/exerciseRepository';
 import {
   createStoredValueQuery,

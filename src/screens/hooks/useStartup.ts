@@ -4,7 +4,7 @@ import { openDatabase, type Database } from '../../database/database';
 import { sweepOrphanPhotos } from '../../exercises/operations/sweepOrphanPhotos';
 import { seedBuiltInExercises } from '../../exercises/repositories/catalogRepository';
 import { createStoredValueQuery } from '../../hooks/useStoredValue';
-import { STORED_SETTINGS } from '../../settings/hooks/useSettings';
+import { STORED_SETTINGS } from '../../settings/models/settings';
 
 /** Opens the database and loads the settings, once per launch. */
 export function useStartup(): UseQueryResult<Database> {

@@ -5,11 +5,9 @@ import {
 } from '../../hooks/useStoredValue';
 import {
   DEFAULT_SETTINGS,
-  settingsSchema,
+  STORED_SETTINGS,
   type Settings,
 } from '../models/settings';
-
-export const STORED_SETTINGS = { key: 'settings', schema: settingsSchema };
 
 /** Settings are loaded before the first screen renders. */
 export function useSettings(): Settings {

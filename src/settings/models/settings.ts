@@ -8,6 +8,8 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type UnitSettings = Pick<Settings, 'weightUnit' | 'distanceUnit'>;
 
+export const STORED_SETTINGS = { key: 'settings', schema: settingsSchema };
+
 /** Keyed by the measurement system of the device's locale. */
 export const DEFAULT_SETTINGS = {
   metric: { weightUnit: 'kg', distanceUnit: 'km', voice: true },
