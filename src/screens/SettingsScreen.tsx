@@ -1,5 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { DataSection } from '../backup/components/DataSection';
 import { Screen } from '../components/screen/Screen';
 import { ScreenScrollView } from '../components/screen/ScreenScrollView';
 import type {
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
           onOpenPublishedCodes={() => navigation.navigate('PublishedCodes')}
         />
         <SubscriptionSection />
+        <DataSection />
         <AboutSection onOpenPrivacy={() => navigation.navigate('Privacy')} />
       </ScreenScrollView>
     </Screen>
