@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { accent, colors } from '../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { accent, colors, radii, spacing } from '../constants/theme';
 import { ListRow, type ListRowProps } from './ListRow';
+
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
+const SLIDE_DURATION_MS = 150;
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -17,6 +25,11 @@ export function SwitchRow({
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
+  const slideStyle = useAnimatedStyle(() => {
+    const offset = isOn ? THUMB_TRAVEL : 0;
+    const translateX = withTiming(offset, { duration: SLIDE_DURATION_MS });
+    return { transform: [{ translateX }] };
+  });
   return (
     <ListRow
       {...rowProps}
@@ -24,11 +37,9 @@ export function SwitchRow({
       isChecked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            trackColor={{ false: colors.control, true: accent.color }}
-            thumbColor={colors.text}
+        <View style={[styles.track, isOn && styles.activeTrack]}>
+          <Animated.View
+            style={[styles.thumb, isOn && styles.activeThumb, slideStyle]}
           />
         </View>
       }
@@ -36,4 +47,19 @@ export function SwitchRow({
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  track: {
+    padding: spacing.xxs,
+    paddingRight: spacing.xxs + THUMB_TRAVEL,
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  activeTrack: { backgroundColor: accent.color },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
+  activeThumb: { backgroundColor: colors.onColor },
+});
