@@ -9,6 +9,9 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+const GESTURE_HANDLER_SOURCE =
+  '<rootDir>/node_modules/react-native-gesture-handler/src';
+
 /** Screens, components and adapters run once per phone platform. */
 function createPlatformProject(platform) {
   return {
@@ -19,6 +22,11 @@ function createPlatformProject(platform) {
       '<rootDir>/__tests__/services/*.test.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpPlatform.tsx'],
+    // As in Metro: the worklet plugin cannot process the CommonJS build.
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': `${GESTURE_HANDLER_SOURCE}/index.ts`,
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${GESTURE_HANDLER_SOURCE}/components/$1`,
+    },
     transformIgnorePatterns: [
       `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     ],

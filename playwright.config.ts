@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/chromium';
+import { findChromium } from './dev/chromium';
 
 /** Set PREVIEW_PORT to test against a dev server that is already running. */
 const port = Number(process.env.PREVIEW_PORT ?? 8099);
