@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { Section } from '../../components/Section';
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { SessionRow } from '../../logs/components/SessionRow';
 import { useDaySessions } from '../../logs/hooks/useLoggedDays';
 import { formatDay } from '../../utils/formatDate';
@@ -83,22 +84,34 @@ export function DayAgenda({
   return (
     <Section title={formatDay(localDate, 'long', today)}>
       <DayEntries {...entriesProps} />
-      {localDate >= today && (
-        <Button
-          variant="tinted"
-          icon="calendar-plus"
-          label="Schedule a workout"
-          onPress={onScheduleWorkout}
-        />
-      )}
-      {localDate <= today && (
-        <Button
-          variant="secondary"
-          icon="clipboard-check-outline"
-          label="Log a workout"
-          onPress={onLogWorkout}
-        />
-      )}
+      <View style={styles.actions}>
+        {localDate <= today && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="clipboard-check-outline"
+            label="Log a workout"
+            onPress={onLogWorkout}
+            style={styles.action}
+          />
+        )}
+        {localDate >= today && (
+          <Button
+            isCompact
+            variant="tinted"
+            icon="calendar-plus"
+            label="Schedule"
+            accessibleName="Schedule a workout"
+            onPress={onScheduleWorkout}
+            style={styles.action}
+          />
+        )}
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import { useRequiredContext } from '../../contexts/useRequiredContext';
 import type { CalendarMonth } from './useCalendarMonth';
 import type { DaySelection } from './useSelectedDay';
 
@@ -9,3 +10,7 @@ export interface MonthGridState {
 
 /** react-native-calendars passes no custom props to its day component. */
 export const MonthGridContext = createContext<MonthGridState | null>(null);
+
+export function useMonthGrid(): MonthGridState {
+  return useRequiredContext(MonthGridContext, 'MonthGridContext');
+}

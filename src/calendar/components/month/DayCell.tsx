@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { AppText } from '../../../components/AppText';
@@ -10,9 +10,8 @@ import {
   sizes,
   spacing,
 } from '../../../constants/theme';
-import { useRequiredContext } from '../../../contexts/useRequiredContext';
 import { formatDay } from '../../../utils/formatDate';
-import { MonthGridContext } from '../../hooks/MonthGridContext';
+import { useMonthGrid } from '../../hooks/MonthGridContext';
 import { markerStyles } from './markerStyles';
 
 const CIRCLE_SIZE = sizes.touchTarget - spacing.xs;
@@ -21,25 +20,18 @@ const CIRCLE_SIZE = sizes.touchTarget - spacing.xs;
 const MAX_DAY_FONT_SCALE = 1.3;
 
 export function DayCell({ date }: { date?: DateData }): ReactElement | null {
-  const { month, selection } = useRequiredContext(
-    MonthGridContext,
-    'MonthGridContext',
-  );
-  const { today, selectedDate, selectDate } = selection;
-  const localDate = date?.dateString;
-  const dayName = useMemo(
-    () => localDate && formatDay(localDate, 'long', today),
-    [localDate, today],
-  );
+  const { month, selection } = useMonthGrid();
   if (!date) {
     return null;
   }
+  const { today, selectedDate, selectDate } = selection;
+  const localDate = date.dateString;
   const isToday = localDate === today;
   const isSelected = localDate === selectedDate;
-  const isTrained = month.trainedDays.includes(date.dateString);
-  const isScheduled = month.scheduledDays.includes(date.dateString);
+  const isTrained = month.trainedDays.includes(localDate);
+  const isScheduled = month.scheduledDays.includes(localDate);
   const labelParts = [
-    dayName,
+    formatDay(localDate, 'long', today),
     isToday && 'today',
     isTrained && 'trained',
     isScheduled && 'scheduled',
@@ -49,7 +41,7 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
-      onPress={() => selectDate(date.dateString)}
+      onPress={() => selectDate(localDate)}
       style={styles.cell}
     >
       <View style={[styles.circle, isSelected && styles.selectedCircle]}>

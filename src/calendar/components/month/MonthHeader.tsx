@@ -5,16 +5,12 @@ import { Caption } from '../../../components/Caption';
 import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useRequiredContext } from '../../../contexts/useRequiredContext';
 import { formatMonth } from '../../../utils/formatDate';
-import { MonthGridContext } from '../../hooks/MonthGridContext';
+import { useMonthGrid } from '../../hooks/MonthGridContext';
 import { listWeekdays, WEEKDAY_NAMES } from '../../utils/calendarDays';
 
 export function MonthHeader(): ReactElement {
-  const { month, selection } = useRequiredContext(
-    MonthGridContext,
-    'MonthGridContext',
-  );
+  const { month, selection } = useMonthGrid();
   const { locale } = useServices();
   return (
     <>
