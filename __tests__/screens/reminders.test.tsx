@@ -116,7 +116,7 @@ describe('when the prompt is refused', () => {
   });
 
   test('saving again after a visit to Settings turns the reminder on', async () => {
-    await pressButton('Go to Settings');
+    await pressButton('Open Settings');
     await changePermissionInSettings(services, 'granted');
     await pressButton('Save');
 

@@ -16,7 +16,7 @@ const SETTINGS_OFFER = {
   title: 'Saved without a reminder',
   message:
     'Notifications are off for Repertoire. To get a reminder, allow them in Settings, then save again.',
-  confirmLabel: 'Go to Settings',
+  confirmLabel: 'Open Settings',
   cancelLabel: 'Not now',
 };
 

@@ -3,6 +3,14 @@ import { toLocalDate, type LocalDate } from '../../utils/localDate';
 import type { Occurrence, Recurrence } from '../models/schedule';
 import { DAYS_PER_WEEK, getWeekday, shiftDate } from './calendarDays';
 
+/** A schedule that repeats never ends. */
+export function hasEndedBefore(
+  { repeat, startDate }: Recurrence,
+  localDate: LocalDate,
+): boolean {
+  return repeat === 'none' && startDate < localDate;
+}
+
 export function listSchedulesOnDay<Item extends Recurrence>(
   schedules: readonly Item[],
   localDate: LocalDate,
@@ -28,18 +36,19 @@ export function findNextOccurrence(
   recurrence: Recurrence,
   after: number,
 ): Occurrence | null {
-  const { startDate, timeOfDay, repeat } = recurrence;
+  const { startDate, timeOfDay } = recurrence;
   const afterDate = toLocalDate(after);
-  if (repeat === 'none' && startDate < afterDate) {
+  if (hasEndedBefore(recurrence, afterDate)) {
     return null;
   }
   const firstDate = startDate > afterDate ? startDate : afterDate;
   for (let dayOffset = 0; dayOffset <= DAYS_PER_WEEK; dayOffset++) {
     const localDate = shiftDate(firstDate, dayOffset);
-    const startsAt = parseISO(`${localDate}T${timeOfDay}`).getTime();
-    const isScheduled = listSchedulesOnDay([recurrence], localDate).length > 0;
-    if (isScheduled && startsAt > after) {
-      return { localDate, startsAt };
+    if (listSchedulesOnDay([recurrence], localDate).length > 0) {
+      const startsAt = parseISO(`${localDate}T${timeOfDay}`).getTime();
+      if (startsAt > after) {
+        return { localDate, startsAt };
+      }
     }
   }
   return null;

@@ -4,7 +4,11 @@ import type {
 } from '../../services/notifications';
 import { toLocalDate } from '../../utils/localDate';
 import type { NamedSchedule } from '../models/schedule';
-import { findNextOccurrence, listNextOccurrences } from './occurrences';
+import {
+  findNextOccurrence,
+  hasEndedBefore,
+  listNextOccurrences,
+} from './occurrences';
 import { createReminderId } from './reminderIds';
 
 /** iOS holds 64 pending notifications, of which the timer needs 10. */
@@ -76,8 +80,9 @@ export function planReminders(
   schedules: readonly NamedSchedule[],
   now: number,
 ): LocalNotification[] {
+  const today = toLocalDate(now);
   return schedules
-    .filter(schedule => schedule.remind)
+    .filter(schedule => schedule.remind && !hasEndedBefore(schedule, today))
     .flatMap(splitByWeekday)
     .flatMap(
       schedule =>

@@ -8,7 +8,7 @@ import {
   type Schedule,
 } from '../models/schedule';
 import { getWeekday, shiftDate } from './calendarDays';
-import { findNextOccurrence } from './occurrences';
+import { findNextOccurrence, hasEndedBefore } from './occurrences';
 
 const DEFAULT_TIME_OF_DAY = '18:00';
 
@@ -68,7 +68,7 @@ export function validateSchedule(draft: Schedule, now: number): ScheduleErrors {
   const errors: ScheduleErrors = Object.fromEntries(
     issues.map(({ path, message }) => [path[0], message]),
   );
-  if (draft.repeat === 'none' && draft.startDate < toLocalDate(now)) {
+  if (hasEndedBefore(draft, toLocalDate(now))) {
     errors.startDate = 'Choose today or a later date';
   } else if (draft.repeat === 'none' && !findNextOccurrence(draft, now)) {
     errors.timeOfDay = 'Choose a time that hasn’t passed';

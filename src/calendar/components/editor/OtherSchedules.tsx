@@ -11,6 +11,7 @@ import { toLocalDate } from '../../../utils/localDate';
 import { useNow } from '../../hooks/useNow';
 import { useWorkoutSchedules } from '../../hooks/useSchedules';
 import type { Schedule } from '../../models/schedule';
+import { hasEndedBefore } from '../../utils/occurrences';
 import { formatRepeatRule } from '../../utils/scheduleText';
 import { ReminderIcon } from '../ReminderIcon';
 
@@ -27,8 +28,7 @@ export function OtherSchedules({
   const { locale } = useServices();
   const today = toLocalDate(useNow());
   const schedules = useWorkoutSchedules(draft.workoutId).filter(
-    ({ id, repeat, startDate }) =>
-      id !== draft.id && (repeat !== 'none' || startDate >= today),
+    schedule => schedule.id !== draft.id && !hasEndedBefore(schedule, today),
   );
   if (schedules.length === 0) {
     return null;

@@ -11,7 +11,7 @@ import { PermissionNotice } from '../PermissionNotice';
 const SETTINGS_OFFER = {
   title: 'Notifications are off',
   message: 'Allow them for Repertoire in Settings to get reminders.',
-  confirmLabel: 'Go to Settings',
+  confirmLabel: 'Open Settings',
   cancelLabel: 'Not now',
 };
 

@@ -16,6 +16,9 @@ import { markerStyles } from './markerStyles';
 
 const CIRCLE_SIZE = sizes.touchTarget - spacing.xs;
 
+/** Keeps a contrast of 3:1 against the card. */
+const PAST_RING_OPACITY = 0.55;
+
 /** Two digits at this scale still fit inside the ring. */
 const MAX_DAY_FONT_SCALE = 1.3;
 
@@ -46,7 +49,13 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
     >
       <View style={[styles.circle, isSelected && styles.selectedCircle]}>
         {isScheduled && (
-          <View style={[StyleSheet.absoluteFill, markerStyles.ring]} />
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              markerStyles.ring,
+              localDate < today && styles.pastRing,
+            ]}
+          />
         )}
         <AppText
           variant={isToday || isSelected ? 'headline' : 'body'}
@@ -77,5 +86,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   selectedCircle: { backgroundColor: colors.control },
+  pastRing: { opacity: PAST_RING_OPACITY },
   dot: { position: 'absolute', bottom: spacing.xs },
 });
