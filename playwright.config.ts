@@ -22,7 +22,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `expo export dev --platform web --no-minify && expo serve dev --port ${port}`,
+    command: `expo export --platform web --no-minify && expo serve --port ${port}`,
+    cwd: 'dev',
     port,
     reuseExistingServer: 'PREVIEW_PORT' in process.env,
     timeout: 600_000,
