@@ -21,7 +21,7 @@ export function Figure({
     <Text
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={size === 'hero' ? 1 : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.figure, { color, fontSize: valueSize }]}
     >
       {value}

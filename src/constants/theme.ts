@@ -112,7 +112,6 @@ export const figureSizes = {
   small: { value: 24, unit: 17 },
   medium: { value: 30, unit: 18 },
   large: { value: 40, unit: 24 },
-  hero: { value: 112, unit: 40 },
 } as const;
 
 export const MAX_FONT_SCALE = 1.5;

@@ -7,6 +7,7 @@ export const ENTITIES = [
   'workouts',
   'workoutDrafts',
   'sessions',
+  'sessionNotes',
   'trackedExercises',
   'schedules',
   'shares',

@@ -30,6 +30,7 @@ export function NumberField({
   formatValue,
   parseText,
   onChange,
+  onBlur,
   style,
   ...fieldProps
 }: NumberFieldProps): ReactElement {
@@ -73,7 +74,10 @@ export function NumberField({
       autoCorrect={false}
       selectTextOnFocus
       onChangeText={handleChangeText}
-      onBlur={() => setLastInput(isInvalid ? input : null)}
+      onBlur={event => {
+        setLastInput(isInvalid ? input : null);
+        onBlur?.(event);
+      }}
       style={[styles.input, style]}
       {...fieldProps}
     />

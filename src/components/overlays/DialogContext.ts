@@ -4,6 +4,8 @@ import type { IconName } from '../Icon';
 
 export interface DialogOption {
   label: string;
+  /** Shown below `label` in a menu. */
+  subtitle?: string;
   icon?: IconName;
   variant?: ButtonVariant;
   /** Set on every option of a menu that selects one value. */

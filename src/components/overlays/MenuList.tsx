@@ -18,7 +18,7 @@ export function MenuList({ content, onClose }: MenuListProps): ReactElement {
       <SheetPage title={content.title} onClose={() => onClose(null)}>
         <ListCard>
           {content.options.map(
-            ({ label, icon, variant, isSelected }, index) => {
+            ({ label, subtitle, icon, variant, isSelected }, index) => {
               const color =
                 variant === 'destructive' ? colors.destructive : colors.text;
               return (
@@ -27,6 +27,7 @@ export function MenuList({ content, onClose }: MenuListProps): ReactElement {
                   role={isSelected === undefined ? 'button' : 'radio'}
                   isChecked={isSelected}
                   title={label}
+                  subtitle={subtitle}
                   titleColor={color}
                   leading={icon && <Icon name={icon} color={color} />}
                   trailing={
