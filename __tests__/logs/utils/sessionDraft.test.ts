@@ -119,9 +119,11 @@ test.each([
 describe('validateDraft', () => {
   const now = toInstant('2027-01-04T20:00');
 
-  test('accepts a timed session that has no sets', () => {
+  test('rejects a timed session whose sets were all removed', () => {
     const emptySession = { ...draft, plannedSetCount: 4, exercises: [] };
-    expect(validateDraft(emptySession, now, true)).toEqual({});
+    expect(validateDraft(emptySession, now, true)).toEqual({
+      exercises: 'Add at least one exercise',
+    });
   });
 
   test('reports empty fields only after a save attempt', () => {

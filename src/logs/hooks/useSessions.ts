@@ -32,7 +32,7 @@ export function useSessionDetail(
 ): SessionDetail | null | undefined {
   return useDatabaseQuery({
     key: ['sessionDetail', sessionId],
-    entities: ['sessions', 'exercises', 'workouts'],
+    entities: ['sessions', 'sessionNotes', 'exercises', 'workouts'],
     read: database => findSessionDetail(database, sessionId),
   });
 }
@@ -46,5 +46,5 @@ export function useDeleteSession(): BoundWrite<typeof deleteSession> {
 }
 
 export function useUpdateSessionNotes(): BoundWrite<typeof updateSessionNotes> {
-  return useDatabaseWrite(['sessions'], updateSessionNotes);
+  return useDatabaseWrite(['sessionNotes'], updateSessionNotes);
 }

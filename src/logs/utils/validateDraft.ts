@@ -20,9 +20,7 @@ export function validateDraft(
   } else if (isInFuture) {
     errors.startedAt = 'Choose a time that has passed';
   }
-  // The timer can save a session without sets, which must stay editable.
-  const isLoggedByHand = draft.plannedSetCount === null;
-  if (isSubmitted && isLoggedByHand && draft.exercises.length === 0) {
+  if (isSubmitted && draft.exercises.length === 0) {
     errors.exercises = 'Add at least one exercise';
   }
   const notesError = notesSchema.safeParse(draft.notes).error;
