@@ -62,6 +62,8 @@ test.each([
   ['push-up', { reps: 12, weight: 1 }, 'Next: Push-up, 12 reps, 1 kilo'],
   ['plank', { timeSec: 90 }, 'Next: Plank, 1 minute 30 seconds'],
   ['side-plank', { reps: 8 }, 'Next: Side plank, 8 reps each side'],
+  ['side-plank', { timeSec: 60 }, 'Next: Side plank, 30 seconds each side'],
+  ['side-plank', { timeSec: 45 }, 'Next: Side plank, 45 seconds'],
   ['rowing-machine', { distance: 0.5 }, 'Next: Rowing machine, 500 metres'],
 ])('%s with %j is announced as "%s"', (slug, target, expected) => {
   expect(listUtterances([buildSingle(slug, [target])])).toEqual([expected]);
@@ -122,6 +124,12 @@ test.each([50, 3600])(
     ]);
   },
 );
+
+test('a workout that is finished while paused announces its completion', () => {
+  const inputs = [5, 'done', 'pause', 30, 'end'];
+
+  expect(listUtterances([TWO_SQUATS], inputs).at(-1)).toBe('Workout complete');
+});
 
 test('a step entered while paused is announced on Resume', () => {
   expect(listUtterances([PLANK], ['pause', 'skip', 60])).toHaveLength(1);

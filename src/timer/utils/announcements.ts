@@ -36,6 +36,13 @@ function describeDuration(durationSec: number): string {
     .join(' ');
 }
 
+/** `timeSec` covers both sides. An odd one has no half in whole seconds. */
+function describeSetTime(timeSec: number, isPerSide: boolean): string {
+  return isPerSide && timeSec % 2 === 0
+    ? `${describeDuration(timeSec / 2)} each side`
+    : describeDuration(timeSec);
+}
+
 /** "Squats, 12 reps, 60 kilos" */
 export function describeSet(
   { exerciseId, values }: SetStep,
@@ -45,7 +52,7 @@ export function describeSet(
   const spokenValues = { ...values, weight: values.weight || null };
   const targets = summarizeSets([spokenValues], units).map(quantity => {
     if (quantity.metric === 'time') {
-      return describeDuration(values.timeSec ?? 0);
+      return describeSetTime(values.timeSec ?? 0, isPerSide);
     }
     const suffix = quantity.metric === 'reps' && isPerSide ? ' each side' : '';
     return describeQuantity(quantity) + suffix;

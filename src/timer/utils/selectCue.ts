@@ -88,9 +88,10 @@ export function selectCue(
   context: CueContext,
 ): Cue | null {
   if (player.endedAt !== null) {
-    const hasJustEnded =
-      previous?.player.endedAt === null &&
-      now - player.endedAt < MAX_CUE_DELAY_MS;
+    // Only a tap ends a paused workout, although `endedAt` is the pause's start.
+    const isLate =
+      player.pausedAt === null && now - player.endedAt >= MAX_CUE_DELAY_MS;
+    const hasJustEnded = previous?.player.endedAt === null && !isLate;
     return hasJustEnded && player.results.length > 0 ? COMPLETION_CUE : null;
   }
   if (player.pausedAt !== null) {
