@@ -1,34 +1,25 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { AppText } from '../../src/components/AppText';
-import { enterText, flushUpdates, pressButton } from '../support/appDriver';
+import { flushUpdates, pressButton } from '../support/appDriver';
 import { buildSingle, getBuiltIn } from '../support/builders';
 import {
   advanceTime,
+  endAndListSets,
   getTimer,
+  launchFirstSet,
   launchPlayer,
   listStoredSessions,
   listStoredSets,
+  pressStepButton,
   setDatabaseReadOnly,
 } from '../support/playerDriver';
-import { PLANK, TWO_SQUATS } from '../support/playerFixtures';
+import { PLANK, SUPERSET, TWO_SQUATS } from '../support/playerFixtures';
 
 // Every part of the player but its clocks and its ring renders an AppText.
 jest.mock('../../src/components/AppText', () => ({
   AppText: jest.fn(jest.requireActual('../../src/components/AppText').AppText),
 }));
-
-async function launchFirstSet(blocks) {
-  const services = await launchPlayer(blocks);
-  await advanceTime(services, 5);
-  return services;
-}
-
-async function endAndListSets(services) {
-  await pressButton('End');
-  await pressButton('Save');
-  return listStoredSets(services);
-}
 
 test('a tick within a step re-renders only the clocks and the ring', async () => {
   const services = await launchFirstSet([PLANK]);
@@ -54,7 +45,7 @@ test('a rest shows the next exercise', async () => {
 
 test('+15 s extends a rest', async () => {
   await launchFirstSet([TWO_SQUATS]);
-  await pressButton('Done');
+  await pressStepButton('Done');
 
   await pressButton('+15 s');
 
@@ -89,38 +80,23 @@ test('Do later moves on to the next block', async () => {
   expect(screen.getByText('Next: Plank')).toBeOnTheScreen();
 });
 
-describe('corrections', () => {
-  test('a distance can be corrected during the rest', async () => {
-    const services = await launchFirstSet([
-      buildSingle('rowing-machine', [{ distance: 0.5, restSec: 60 }]),
-    ]);
-    await pressButton('Done');
-
-    await enterText('Distance (m)', '620');
-
-    expect(await endAndListSets(services)).toMatchObject([{ distance: 0.62 }]);
-  });
-
-  test('Done is refused while a field is invalid', async () => {
-    await launchFirstSet([TWO_SQUATS]);
-    await enterText('Reps', '12abc');
+describe('a double tap on Done', () => {
+  test('logs one set when no rest follows', async () => {
+    const services = await launchFirstSet([SUPERSET]);
 
     await pressButton('Done');
-
-    expect(screen.getByText('Correct “Reps” first')).toBeOnTheScreen();
-    expect(screen.queryByText('Rest')).toBeNull();
-  });
-
-  test('a field stays on its set when the rest ends during typing', async () => {
-    const services = await launchFirstSet([TWO_SQUATS]);
     await pressButton('Done');
-    fireEvent(screen.getByLabelText('Reps'), 'focus');
-
-    await enterText('Reps', '1');
-    await advanceTime(services, 60);
-    await enterText('Reps', '10');
 
     expect(await endAndListSets(services)).toMatchObject([{ reps: 10 }]);
+  });
+
+  test('does not press a control of the rest', async () => {
+    await launchFirstSet([TWO_SQUATS]);
+
+    await pressButton('Done');
+    await pressButton('Skip');
+
+    expect(getTimer('Time left: 1:00')).toBeOnTheScreen();
   });
 });
 

@@ -6,6 +6,7 @@ import {
   launchPlayer,
   listStoredSessions,
   listStoredSets,
+  pressStepButton,
 } from '../support/playerDriver';
 import { CIRCUIT, SUPERSET, TWO_PLANKS } from '../support/playerFixtures';
 
@@ -15,7 +16,7 @@ async function runWithRestarts(block, steps) {
   for (const step of steps) {
     await relaunchApp(services);
     // The dialog's Resume opens the paused player, which has its own.
-    await pressButton('Resume');
+    await pressStepButton('Resume');
     await pressButton('Resume');
     await (step === 'Done' ? pressButton(step) : advanceTime(services, step));
   }

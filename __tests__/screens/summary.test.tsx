@@ -6,6 +6,7 @@ import {
   advanceTime,
   launchPlayer,
   listStoredSessions,
+  pressStepButton,
 } from '../support/playerDriver';
 
 let services;
@@ -13,7 +14,7 @@ let services;
 async function completeWorkout(weightText = '60') {
   await advanceTime(services, 45);
   await enterText('Weight (kg)', weightText);
-  await pressButton('Done');
+  await pressStepButton('Done');
   await pressButton('Finish');
 }
 

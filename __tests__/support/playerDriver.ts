@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { sessions, setLogs } from '../../src/database/schema/logs';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/timer/components/DoubleTapGuard';
 import { saveWorkout } from '../../src/workouts/repositories/workoutRepository';
 import { flushUpdates, getDatabase, launchApp, pressButton } from './appDriver';
 import { buildWorkout } from './builders';
+
+/** For a button that opens a step. Resolves once that step accepts touches. */
+export async function pressStepButton(name) {
+  await pressButton(name);
+  await flushUpdates(DOUBLE_TAP_TIMEOUT_MS);
+}
 
 /** Starts a saved workout named "Leg day", and stops in its lead-in. */
 export async function launchPlayer(blocks, services = undefined) {
@@ -11,7 +18,7 @@ export async function launchPlayer(blocks, services = undefined) {
     services,
     seed: transaction => saveWorkout(transaction, workout),
   });
-  await pressButton('Start Leg day');
+  await pressStepButton('Start Leg day');
   return appServices;
 }
 
@@ -19,7 +26,7 @@ export async function launchPlayer(blocks, services = undefined) {
 export async function advanceTime(services, durationSec) {
   services.clock.advanceSeconds(durationSec);
   await flushUpdates(250);
-  await flushUpdates();
+  await flushUpdates(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 /** `name` is such as "Time left: 0:27". */
@@ -38,6 +45,18 @@ export async function listStoredSessions(services) {
 export async function listStoredSets(services) {
   const database = await getDatabase(services);
   return database.select().from(setLogs).orderBy(setLogs.sequenceIndex);
+}
+
+export async function launchFirstSet(blocks) {
+  const services = await launchPlayer(blocks);
+  await advanceTime(services, 5);
+  return services;
+}
+
+export async function endAndListSets(services) {
+  await pressButton('End');
+  await pressButton('Save');
+  return listStoredSets(services);
 }
 
 /** SQLite then rejects every write, as it does when the disk is full. */

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
@@ -8,9 +8,9 @@ import {
 } from '../../components/fields/InvalidFieldsContext';
 import { radii, spacing } from '../../constants/theme';
 import { useSessionActions } from '../hooks/useSessionStore';
+import { useSetEditing } from '../hooks/useSetEditing';
 import type { PlayerAction } from '../models/player';
 import { getStepDurationMs } from '../utils/playerTime';
-import { findCorrectableSet, findSet } from '../utils/stepQueries';
 import { AdjacentSetRow } from './AdjacentSetRow';
 import { EditedSetRow } from './EditedSetRow';
 import type { PlayerProps } from './playerProps';
@@ -24,36 +24,26 @@ export function ControlPanel({
 }: PlayerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { dispatchAction } = useSessionActions();
-  const [invalidLabels] = useState(() => new Set<string>());
-  // The fields stay on this set if its rest runs out in the middle of a number.
-  const [focusedSetId, setFocusedSetId] = useState<number | null>(null);
-  const isTyping = focusedSetId !== null;
-  const editedSet = isTyping
-    ? findSet(player, focusedSetId)
-    : findCorrectableSet(player);
-
-  // Android leaves a field focused when Back hides the keyboard.
-  useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
-    return () => listener.remove();
-  }, []);
+  const { editedSet, isEditing, invalidLabels, startEditing, stopEditing } =
+    useSetEditing(player);
 
   function handleAction(action: PlayerAction): Promise<void> {
-    if (action.type === 'done' || action.type === 'end') {
+    if (action.type !== 'pause' && action.type !== 'extendRest') {
       assertFieldsValid(invalidLabels);
     }
     Keyboard.dismiss();
-    setFocusedSetId(null);
+    stopEditing();
     return dispatchAction(action);
   }
 
-  const marginBottom = Math.max(isTyping ? 0 : insets.bottom, spacing.md);
+  const marginBottom = Math.max(isEditing ? 0 : insets.bottom, spacing.md);
   return (
     <Card style={[styles.panel, { marginBottom }]}>
-      {isTyping && editedSet ? (
+      {isEditing && editedSet ? (
         <EditedSetRow
           player={player}
-          exerciseName={getExercise(editedSet.exerciseId).name}
+          getExercise={getExercise}
+          set={editedSet}
         />
       ) : (
         <AdjacentSetRow player={player} getExercise={getExercise} />
@@ -64,15 +54,20 @@ export function ControlPanel({
             key={editedSet.id}
             set={editedSet}
             exercise={getExercise(editedSet.exerciseId)}
-            onFocus={() => setFocusedSetId(editedSet.id)}
-            onBlur={() => setFocusedSetId(null)}
+            onFocus={() => startEditing(editedSet.id)}
+            onBlur={stopEditing}
           />
         </InvalidFieldsContext>
       )}
-      <StepButtons player={player} onAction={handleAction} />
+      <StepButtons
+        // Cancels a press that began in the previous step.
+        key={player.transitionCount}
+        player={player}
+        onAction={handleAction}
+      />
       <TransportControls
         isPaused={player.pausedAt !== null}
-        isSecondary={isTyping || getStepDurationMs(player) === null}
+        isSecondary={isEditing || getStepDurationMs(player) === null}
         onAction={handleAction}
       />
     </Card>

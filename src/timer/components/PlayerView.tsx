@@ -13,6 +13,7 @@ import type { ActiveSession } from '../models/activeSession';
 import { getRoundLabel } from '../utils/stepLabels';
 import { getCurrentStep } from '../utils/stepQueries';
 import { ControlPanel } from './ControlPanel';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { PlayerProps } from './playerProps';
 import { SavingState } from './SavingState';
 import { SegmentBar } from './SegmentBar';
@@ -71,7 +72,9 @@ export function PlayerView({
     >
       <SegmentBar player={player} />
       <StepDisplay player={player} getExercise={getExercise} />
-      <ControlPanel player={player} getExercise={getExercise} />
+      <DoubleTapGuard transitionCount={player.transitionCount}>
+        <ControlPanel player={player} getExercise={getExercise} />
+      </DoubleTapGuard>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { EqualColumns } from '../../components/EqualColumns';
+import { StyleSheet, View } from 'react-native';
+import { FieldRow } from '../../components/fields/FieldRow';
 import { MetricField } from '../../exercises/components/MetricField';
 import type { Exercise } from '../../exercises/models/exercise';
 import { METRIC_LABELS } from '../../exercises/models/metrics';
@@ -33,29 +34,32 @@ export function SetFields({
     return null;
   }
   return (
-    <EqualColumns>
+    <FieldRow>
       {metrics.map(metric => {
         const unit = selectInputUnit(metric, set.target[metric], units);
         const unitSuffix = metric === 'reps' ? '' : ` (${unit})`;
         return (
-          <MetricField
-            key={metric}
-            label={METRIC_LABELS[metric] + unitSuffix}
-            isLabelHidden={false}
-            metric={metric}
-            unit={unit}
-            value={set.values[metric]}
-            onChange={value =>
-              dispatchAction({
-                type: 'correctSet',
-                setId: set.id,
-                correction: { [metric]: value },
-              })
-            }
-            {...focusHandlers}
-          />
+          <View key={metric} style={styles.column}>
+            <MetricField
+              label={METRIC_LABELS[metric] + unitSuffix}
+              isLabelHidden={false}
+              metric={metric}
+              unit={unit}
+              value={set.values[metric]}
+              onChange={value =>
+                dispatchAction({
+                  type: 'correctSet',
+                  setId: set.id,
+                  correction: { [metric]: value },
+                })
+              }
+              {...focusHandlers}
+            />
+          </View>
         );
       })}
-    </EqualColumns>
+    </FieldRow>
   );
 }
+
+const styles = StyleSheet.create({ column: { flex: 1, minWidth: 0 } });

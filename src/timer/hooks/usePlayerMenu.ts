@@ -43,6 +43,7 @@ export function usePlayerMenu(
       : 'one more set of each exercise';
     return {
       label: 'Add set',
+      subtitle: getBlockName(blockIndex),
       icon: 'plus',
       onPress: () =>
         changeSteps(
@@ -55,6 +56,7 @@ export function usePlayerMenu(
   function createDoLaterOption(blockIndex: number): DialogAction {
     return {
       label: 'Do later',
+      subtitle: getBlockName(blockIndex),
       icon: 'arrow-collapse-down',
       onPress: () =>
         changeSteps(
