@@ -141,7 +141,7 @@ export const BAND_POSES: PosedExercise[] = [
     sharedPose: { arms: { thumbDirection: [1, 0, 0] } },
     keyPoses: [
       { arms: createArm(2, 16) },
-      { arms: { ...createArm(4), lowerDirection: [0.25, 0.65, 0.75] } },
+      { arms: { ...createArm(10), lowerDirection: [0.25, 0.8, 0.55] } },
     ],
   },
   {

@@ -82,6 +82,5 @@ export const BURPEE_POSES: PosedExercise[] = [
       },
       { ...ON_TIPTOES, arms: ARMS_OVERHEAD },
     ],
-    thumbnailPoseIndex: 0,
   },
 ];

@@ -1,5 +1,6 @@
 import type { ArmPose, Pose, PosedExercise } from '../../pose/types';
 import { createBattleRopes } from '../../props/battleRopes';
+import { createArrow } from '../../props/motionArrows';
 import {
   FISTS_AT_CHEEKS,
   HANDS_BEHIND_HEAD,
@@ -160,6 +161,7 @@ export const CONDITIONING_POSES: PosedExercise[] = [
         pelvisCm: [0, 84, -6],
         pitchDeg: 12,
         legs: { targetCm: [38, 0, 12] },
+        props: [createArrow({ startCm: [44, 52, 0], endCm: [72, 52, 0] })],
         arms: {
           upperDirection: [0.5, -1, 0],
           lowerDirection: [0.4, -0.6, 0.7],
@@ -210,7 +212,7 @@ export const CONDITIONING_POSES: PosedExercise[] = [
   {
     slug: 'standing-cross-body-crunch',
     basePose: 'standing',
-    camera: { yawDeg: 38, pitchDeg: 4 },
+    camera: { yawDeg: 54, pitchDeg: 2 },
     primaryMuscles: ['abs', 'obliques'],
     sharedPose: { arms: HANDS_BEHIND_HEAD },
     keyPoses: [
@@ -218,8 +220,8 @@ export const CONDITIONING_POSES: PosedExercise[] = [
       {
         ...ON_LEFT_FOOT,
         pelvisCm: [0, 94, -8],
-        spineFlexionDeg: 44,
-        spineSideBendDeg: -6,
+        spineFlexionDeg: 36,
+        headPitchDeg: -10,
         spineTwistDeg: -48,
         leftArm: { poleDirection: [0.6, -0.6, 1] },
         rightLeg: {
@@ -249,7 +251,7 @@ export const CONDITIONING_POSES: PosedExercise[] = [
   {
     slug: 'standing-knee-drive',
     basePose: 'standing',
-    camera: { yawDeg: 58 },
+    camera: { yawDeg: 58, pitchDeg: 6 },
     primaryMuscles: ['abs', 'obliques', 'hipFlexors'],
     keyPoses: [
       {
@@ -259,7 +261,7 @@ export const CONDITIONING_POSES: PosedExercise[] = [
         rightLeg: { ...REAR_FOOT, targetCm: [12, 0, -64], heelLiftDeg: 52 },
         arms: {
           space: 'local',
-          targetCm: [5, 50, 36],
+          targetCm: [5, 44, 43],
           poleDirection: [1, -0.5, 0.5],
         },
       },

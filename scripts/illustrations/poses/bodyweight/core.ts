@@ -152,7 +152,7 @@ export const CORE_POSES: PosedExercise[] = [
   {
     slug: 'dead-bug',
     basePose: 'supine',
-    camera: { yawDeg: 60, pitchDeg: 26 },
+    camera: { yawDeg: 104, pitchDeg: 26 },
     primaryMuscles: ['abs', 'obliques'],
     props: [SUPINE_MAT],
     sharedPose: { legs: TABLETOP_LEGS, arms: createOpenArm(180) },

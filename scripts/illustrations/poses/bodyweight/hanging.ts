@@ -40,7 +40,7 @@ export const HANGING_POSES: PosedExercise[] = [
   {
     slug: 'chin-up',
     basePose: 'hanging',
-    camera: { yawDeg: 112, pitchDeg: 3 },
+    camera: { yawDeg: 126, pitchDeg: 3 },
     primaryMuscles: ['lats', 'biceps'],
     props: [PULL_UP_BAR],
     sharedPose: {

@@ -1,5 +1,6 @@
 import type { ArmPose, Pose, PosedExercise } from '../../pose/types';
 import { createJumpRope } from '../../props/jumpRope';
+import { createArcArrow, createArrow } from '../../props/motionArrows';
 import { createMat, createPlyoBox } from '../../props/surroundings';
 import { JUMPING_LEGS, createArm, createLeg, createOpenArm } from './limbs';
 import { SIDESTEP_MAT, STANDING_MAT, createLandingPad } from './mats';
@@ -32,8 +33,8 @@ const SKATER_LANDING: Pose = {
   headPitchDeg: -30,
   rightLeg: { targetCm: [48, 0, 14] },
   leftLeg: {
-    upperDirection: [-0.5, -0.75, -0.5],
-    lowerDirection: [-0.75, -0.42, -0.6],
+    upperDirection: [-0.36, -0.9, -0.3],
+    lowerDirection: [-0.8, -0.24, -0.55],
     plantarFlexionDeg: 30,
   },
   leftArm: {
@@ -202,6 +203,7 @@ export const JUMP_POSES: PosedExercise[] = [
         pelvisCm: [0, 114, 3],
         legs: createLeg(3, -2, -14),
         arms: createArm(8, 110),
+        props: [createArrow({ startCm: [0, 14, 42], endCm: [0, 56, 42] })],
       },
     ],
   },
@@ -264,10 +266,17 @@ export const JUMP_POSES: PosedExercise[] = [
         isAirborne: true,
         pelvisCm: [0, 132, 0],
         legs: JUMPING_LEGS,
-        // Two arcs represent the two turns of the rope in one jump.
+        // One circular arrow for each turn of the rope.
         props: [
           createJumpRope({ apexCm: [0, 16, -12] }),
-          createJumpRope({ apexCm: [0, 30, 62] }),
+          ...[146, 106].map(yCm =>
+            createArcArrow({
+              centerCm: [-40, yCm, 54],
+              startOffsetCm: [0, 15, 0],
+              quarterOffsetCm: [-9, 0, 12],
+              sweepDeg: 290,
+            }),
+          ),
         ],
       },
     ],

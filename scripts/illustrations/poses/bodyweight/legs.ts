@@ -1,6 +1,7 @@
 import type { ArmPose, PosedExercise } from '../../pose/types';
 import { createStabilityBall } from '../../props/balls';
 import { createChair } from '../../props/chair';
+import { createArrow } from '../../props/motionArrows';
 import { createMat, createWall } from '../../props/surroundings';
 import {
   HANDS_CLASPED,
@@ -81,7 +82,10 @@ export const LEG_POSES: PosedExercise[] = [
     sharedPose: { arms: HANDS_ON_HIPS },
     keyPoses: [
       { pelvisCm: [0, 94, -58], legs: { targetCm: [12, 0, -46], bendDeg: 4 } },
-      LUNGE,
+      {
+        ...LUNGE,
+        props: [createArrow({ startCm: [0, 92, 28], endCm: [0, 92, 60] })],
+      },
     ],
   },
   {
@@ -103,6 +107,7 @@ export const LEG_POSES: PosedExercise[] = [
         headPitchDeg: -8,
         leftArm: createArm(30, 135),
         rightArm: createArm(-50, 15),
+        props: [createArrow({ startCm: [0, 52, -26], endCm: [0, 52, -56] })],
       },
     ],
   },

@@ -144,8 +144,8 @@ export const PLANK_POSES: PosedExercise[] = [
     primaryMuscles: ['shoulders', 'abs', 'obliques', 'quads'],
     props: [createMat({ startZCm: -76, endZCm: 88 })],
     sharedPose: {
-      pelvisCm: [0, 57, 0],
-      pitchDeg: 91,
+      pelvisCm: [0, 61, 0],
+      pitchDeg: 95,
       headPitchDeg: -22,
       arms: { handShape: 'flat' },
       legs: { heelLiftDeg: 66, poleDirection: [0.05, -0.4, 1] },
