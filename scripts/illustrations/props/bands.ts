@@ -1,10 +1,9 @@
-import { Vector3 } from 'three';
+import type { Vector3 } from 'three';
 import { translatePoint } from '../geometry/math';
 import { createCapsule, createCylinder } from '../geometry/primitives';
 import type { Skeleton } from '../skeleton/skeleton';
 import { resolveAnchor, type Anchor } from './anchors';
 import { createPart, offsetPoint } from './components';
-import { createCordArc } from './cord';
 import type { Prop, PropPart } from './types';
 
 const RADIUS_CM = 1;
@@ -16,8 +15,6 @@ const LOOP_ABOVE_JOINT_CM = 6;
 interface BandOptions {
   /** The band runs through two or more anchors in order. */
   anchors: Anchor[];
-  /** A span that is shorter than this sags. The default is always taut. */
-  restLengthCm?: number;
 }
 
 interface Attachment {
@@ -25,32 +22,20 @@ interface Attachment {
   parts: PropPart[];
 }
 
-export function createBand({ anchors, restLengthCm = 0 }: BandOptions): Prop {
+export function createBand({ anchors }: BandOptions): Prop {
   return skeleton => {
     const attachments = anchors.map(anchor =>
       createAttachment(anchor, skeleton),
     );
     const spans = attachments
       .slice(1)
-      .flatMap((end, index) =>
-        createSpan(attachments[index].point, end.point, restLengthCm),
-      );
+      .map((end, index) => createSpan(attachments[index].point, end.point));
     return [...spans, ...attachments.flatMap(({ parts }) => parts)];
   };
 }
 
-function createSpan(
-  start: Vector3,
-  end: Vector3,
-  restLengthCm: number,
-): PropPart[] {
-  const spanCm = start.distanceTo(end);
-  if (spanCm >= restLengthCm) {
-    return [createPart('accent', createCapsule(start, end, RADIUS_CM))];
-  }
-  // The sag is approximated by two straight halves of restLengthCm.
-  const sagCm = Math.sqrt(restLengthCm ** 2 - spanCm ** 2) / 2;
-  return createCordArc(start, end, new Vector3(0, -sagCm, 0), RADIUS_CM);
+function createSpan(start: Vector3, end: Vector3): PropPart {
+  return createPart('accent', createCapsule(start, end, RADIUS_CM));
 }
 
 function createAttachment(anchor: Anchor, skeleton: Skeleton): Attachment {

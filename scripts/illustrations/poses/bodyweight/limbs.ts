@@ -14,7 +14,7 @@ const HEEL_CENTER_TO_BALL_CM: Triple = [0, -3.3, 14.8];
 // Keeps a swinging arm clear of the ribs.
 const ARM_ABDUCTION_RATIO = 0.14;
 
-export function getSagittalDirection(angleDeg: number, x = 0): Triple {
+function getSagittalDirection(angleDeg: number, x = 0): Triple {
   return rotateVector(createRotation(X_AXIS, -angleDeg), [x, -1, 0]).toArray();
 }
 
