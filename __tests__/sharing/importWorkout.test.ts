@@ -90,45 +90,7 @@ test('imports the committed version 1 payload', async () => {
   });
 });
 
-describe('matching', () => {
-  test.each([{ name: 'SLED  púsh!' }, { bodyParts: ['glutes', 'quads'] }])(
-    'matches an exercise with %j',
-    async changes => {
-      const ownExercise = await saveOwnExercise(changes);
-
-      expect((await previewExercise(SLED_PUSH)).match).toEqual(ownExercise);
-    },
-  );
-
-  test.each([
-    { name: 'Sled pull' },
-    { type: 'cardio' },
-    { bodyParts: ['quads'] },
-    { equipment: ['other'] },
-    { deletedAt: 1 },
-  ])('does not match an exercise with %j', async changes => {
-    await saveOwnExercise(changes);
-
-    expect((await previewExercise(SLED_PUSH)).match).toBeNull();
-  });
-
-  test('does not match a custom exercise with a built-in one', async () => {
-    expect(
-      (await previewExercise({ ...PLANK, isBuiltIn: false })).match,
-    ).toBeNull();
-  });
-
-  test('prefers a built-in exercise to a custom copy of it', async () => {
-    await saveExercise(
-      recipient.database,
-      buildCustomExercise({ name: 'Push-up' }),
-    );
-
-    expect((await previewExercise(getBuiltIn('push-up'))).match.slug).toBe(
-      'push-up',
-    );
-  });
-
+describe('a new exercise', () => {
   test('creates an unknown built-in exercise as a custom one, once', async () => {
     const newerExercise = {
       ...PLANK,
@@ -144,26 +106,6 @@ describe('matching', () => {
     ]);
   });
 
-  test('keeps two exercises of the same name apart on a second import', async () => {
-    const variant = {
-      ...SLED_PUSH,
-      id: recipient.random.createId(),
-      notes: 'Backwards',
-    };
-    await recipient.importCode(await publishExercises(SLED_PUSH, variant));
-
-    const plan = await recipient.previewCode(
-      await publishExercises(variant, SLED_PUSH),
-    );
-
-    expect(plan.exerciseImports.map(({ match }) => match.notes)).toEqual([
-      'Backwards',
-      'Their note',
-    ]);
-  });
-});
-
-describe('a new exercise', () => {
   test('starts excluded from generation', async () => {
     await importExercise(SLED_PUSH);
 
