@@ -1,4 +1,3 @@
-import { showErrorToast } from '../../components/toast';
 import { useDatabase } from '../../contexts/DatabaseContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { throwSaveError } from '../../utils/UserFacingError';
@@ -26,7 +25,7 @@ export function useExportFlow(
       onShare: shareFile,
       onDone,
     });
-    await shareFile().catch(showErrorToast);
+    await shareFile();
   }
 
   function startExport(onDone: () => unknown): Promise<void> {

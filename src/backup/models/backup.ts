@@ -6,7 +6,11 @@ import {
 } from '../../exercises/models/exercise';
 import { STORED_CRITERIA } from '../../generator/models/criteria';
 import { trackedExerciseSchema } from '../../logs/models/personalRecord';
-import { sessionSchema, setLogSchema } from '../../logs/models/session';
+import {
+  sessionSchema,
+  setLogSchema,
+  type CompletedSet,
+} from '../../logs/models/session';
 import { settingsSchema } from '../../settings/models/settings';
 import { workoutSchema } from '../../workouts/models/workout';
 
@@ -19,19 +23,28 @@ const timestampSchema = z.int().min(-8.64e15).max(8.64e15);
 /** Has no path separator and no leading dot, so it stays in its directory. */
 const photoFileNameSchema = z.string().regex(/^[^./\\][^/\\]*$/);
 
-/** A set's positions follow from its place in `sets`, and nothing needs its id. */
+/** A tuple, since field names would nearly double the size of a long history. */
+const backupSetSchema = z.tuple([
+  setLogSchema.shape.exerciseId,
+  setLogSchema.shape.completedAt,
+  setLogSchema.shape.reps.unwrap(),
+  setLogSchema.shape.weight.unwrap(),
+  setLogSchema.shape.timeSec.unwrap(),
+  setLogSchema.shape.distance.unwrap(),
+]);
+export type BackupSet = z.infer<typeof backupSetSchema>;
+
+export function toCompletedSet(set: BackupSet): CompletedSet {
+  const [exerciseId, completedAt, reps, weight, timeSec, distance] = set;
+  return { exerciseId, completedAt, reps, weight, timeSec, distance };
+}
+
 export const backupSessionSchema = sessionSchema.extend({
   state: z.literal('completed'),
   startedAt: timestampSchema,
   endedAt: timestampSchema,
-  sets: z.array(
-    setLogSchema.omit({
-      id: true,
-      sessionId: true,
-      setIndex: true,
-      sequenceIndex: true,
-    }),
-  ),
+  /** In the order of completion. */
+  sets: z.array(backupSetSchema),
 });
 export type BackupSession = z.infer<typeof backupSessionSchema>;
 

@@ -13,23 +13,16 @@ import {
 import { IS_COMPLETED } from '../../logs/repositories/sessionRepository';
 import { indexById } from '../../utils/collections';
 import { listWorkouts } from '../../workouts/repositories/workoutRepository';
-import type { BackupSession, UserData } from '../models/backup';
+import type { BackupSession, BackupSet, UserData } from '../models/backup';
 import { processInChunks, type ProgressReporter } from '../utils/progress';
 import { collectExerciseIds } from '../utils/references';
-
-type SetRow = [
-  sessionId: string,
-  exerciseId: string,
-  completedAt: number,
-  ...values: (number | null)[],
-];
 
 /** Reads rows as arrays: Drizzle's mapping to objects costs more than the query. */
 async function loadSets(
   transaction: Queryable,
   sessionsById: Map<string, BackupSession>,
 ): Promise<void> {
-  const rows = await transaction.values<SetRow>(
+  const rows = await transaction.values<[string, ...BackupSet]>(
     transaction
       .select({
         sessionId: setLogs.sessionId,
@@ -44,17 +37,7 @@ async function loadSets(
       .where(inArray(setLogs.sessionId, [...sessionsById.keys()]))
       .orderBy(setLogs.sequenceIndex),
   );
-  for (const row of rows) {
-    const [
-      sessionId,
-      exerciseId,
-      completedAt,
-      reps,
-      weight,
-      timeSec,
-      distance,
-    ] = row;
-    const set = { exerciseId, completedAt, reps, weight, timeSec, distance };
+  for (const [sessionId, ...set] of rows) {
     sessionsById.get(sessionId)?.sets.push(set);
   }
 }

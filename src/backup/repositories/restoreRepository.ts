@@ -16,7 +16,11 @@ import { recomputeRecords } from '../../logs/repositories/recordRepository';
 import { createSetLogs } from '../../logs/utils/createSetLogs';
 import { indexById } from '../../utils/collections';
 import { saveWorkout } from '../../workouts/repositories/workoutRepository';
-import type { BackupSession, UserData } from '../models/backup';
+import {
+  toCompletedSet,
+  type BackupSession,
+  type UserData,
+} from '../models/backup';
 import {
   processEach,
   processInChunks,
@@ -45,7 +49,9 @@ async function insertSessions(
   await insertRows(
     transaction,
     setLogs,
-    backupSessions.flatMap(({ id, sets }) => createSetLogs(id, sets, createId)),
+    backupSessions.flatMap(({ id, sets }) =>
+      createSetLogs(id, sets.map(toCompletedSet), createId),
+    ),
   );
 }
 

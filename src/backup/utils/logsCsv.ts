@@ -6,7 +6,11 @@ import {
   type MeasurementUnit,
 } from '../../settings/utils/units';
 import { formatTimeOfDay } from '../../utils/formatDate';
-import type { Backup, BackupSession } from '../models/backup';
+import {
+  toCompletedSet,
+  type Backup,
+  type BackupSession,
+} from '../models/backup';
 import { encodeText } from './encodeText';
 import type { ProgressReporter } from './progress';
 
@@ -60,7 +64,7 @@ function createSessionRows(
   { weightUnit, distanceUnit }: UnitSettings,
 ): Row[] {
   const setCountsByExerciseId = new Map<string, number>();
-  const setRows = session.sets.map(set => {
+  const setRows = session.sets.map(toCompletedSet).map(set => {
     const setNumber = (setCountsByExerciseId.get(set.exerciseId) ?? 0) + 1;
     setCountsByExerciseId.set(set.exerciseId, setNumber);
     return [

@@ -3,15 +3,16 @@ import { BackupError } from '../models/BackupError';
 
 /** The ids of the exercises that the rest of `data` refers to. */
 export function collectExerciseIds(data: UserData): Set<string> {
-  const rowLists = [
-    data.exercisePreferences,
-    data.trackedExercises,
-    ...data.workouts.flatMap(({ blocks }) => blocks.map(block => block.items)),
-    ...data.sessions.map(session => session.sets),
+  const rows = [
+    ...data.exercisePreferences,
+    ...data.trackedExercises,
+    ...data.workouts.flatMap(({ blocks }) =>
+      blocks.flatMap(block => block.items),
+    ),
   ];
-  const exerciseIds = new Set<string>();
-  for (const rows of rowLists) {
-    rows.forEach(row => exerciseIds.add(row.exerciseId));
+  const exerciseIds = new Set(rows.map(row => row.exerciseId));
+  for (const { sets } of data.sessions) {
+    sets.forEach(([exerciseId]) => exerciseIds.add(exerciseId));
   }
   return exerciseIds;
 }
