@@ -7,7 +7,7 @@ import { PrivacyTopics } from '../settings/components/PrivacyTopics';
 export function PrivacyScreen(): ReactElement {
   const navigation = useRootNavigation();
   return (
-    <Screen title="What leaves your phone" onBack={navigation.goBack}>
+    <Screen title="Your privacy" onBack={navigation.goBack}>
       <ScreenScrollView>
         <PrivacyTopics />
       </ScreenScrollView>

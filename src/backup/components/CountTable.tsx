@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },

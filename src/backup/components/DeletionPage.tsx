@@ -26,8 +26,9 @@ export function DeletionPage({
       }
     >
       <Caption variant="callout" isCentered>
-        This also resets your settings, cancels your reminders and signs you
-        out. The built-in exercises and any subscription stay.
+        This erases your data and settings from this phone, cancels your
+        reminders and signs you out. The built-in exercises and any subscription
+        stay.
       </Caption>
       <Notice
         severity="info"

@@ -28,6 +28,13 @@ function parseValue<Value>(
   return result.data;
 }
 
+/** Parses only to name an invalid field, since parsing copies every set. */
+function validateSession(session: unknown, index: number): BackupSession {
+  return z.validate(backupSessionSchema, session)
+    ? session
+    : parseValue(backupSessionSchema, session, ['sessions', index]);
+}
+
 export async function validateBackup(
   json: unknown,
   reportProgress: ProgressReporter,
@@ -44,8 +51,7 @@ export async function validateBackup(
   const sessions: BackupSession[] = [];
   await processInChunks(outline.sessions, reportProgress, chunk => {
     for (const session of chunk) {
-      const path = ['sessions', sessions.length];
-      sessions.push(parseValue(backupSessionSchema, session, path));
+      sessions.push(validateSession(session, sessions.length));
     }
   });
   const backup = { ...outline, sessions };
