@@ -1,43 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Body, { type Slug } from 'react-native-body-highlighter';
+import Body from 'react-native-body-highlighter';
 import { AppText } from '../../../components/AppText';
 import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { accent, colors, sizes, spacing } from '../../../constants/theme';
-import type { BodyPart } from '../../models/categories';
 import { BODY_PART_LABELS } from '../../models/categoryLabels';
 import type { Exercise } from '../../models/exercise';
 import { listMuscleGroups } from '../../utils/muscleGroups';
+import { listMuscleRegions } from '../../utils/muscleRegions';
 
 const BODY_SCALE = 0.62;
 
 /** The secondary colour is the accent at 45% opacity. */
 const COLOR_BY_ROLE = { Primary: accent.color, Secondary: `${accent.color}73` };
-
-const REGIONS_BY_BODY_PART: Record<Exclude<BodyPart, 'full-body'>, Slug[]> = {
-  chest: ['chest'],
-  back: ['upper-back', 'lower-back', 'trapezius'],
-  shoulders: ['deltoids'],
-  biceps: ['biceps'],
-  triceps: ['triceps'],
-  forearms: ['forearm'],
-  core: ['abs', 'obliques'],
-  glutes: ['gluteal'],
-  hips: ['adductors'],
-  quads: ['quadriceps'],
-  hamstrings: ['hamstring'],
-  calves: ['calves'],
-  neck: ['neck'],
-};
-
-function listRegions(bodyPart: BodyPart): Slug[] {
-  return bodyPart === 'full-body'
-    ? Object.values(REGIONS_BY_BODY_PART).flat()
-    : REGIONS_BY_BODY_PART[bodyPart];
-}
 
 /** The library colours these itself unless told otherwise. */
 const NEUTRAL_REGIONS = (['head', 'hair'] as const).map(slug => ({
@@ -59,7 +37,7 @@ export const MuscleMap = memo(function MuscleMap({
     .reverse()
     .flatMap(({ role, bodyParts }) =>
       bodyParts
-        .flatMap(listRegions)
+        .flatMap(bodyPart => listMuscleRegions(exercise, bodyPart))
         .map(slug => ({ slug, color: COLOR_BY_ROLE[role] })),
     );
   const regions = [...NEUTRAL_REGIONS, ...highlights];
