@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { enterText, pressButton, relaunchApp } from '../support/appDriver';
 import { buildCustomExercise } from '../support/builders';
 import {
@@ -55,6 +56,15 @@ describe('a new exercise', () => {
       photos: [PICKED_BYTES],
       fileCount: 1,
     });
+  });
+
+  test('shows the photo uncropped on its detail', async () => {
+    await pressButton('Choose photo from gallery');
+
+    await pressButton('Save');
+
+    const picture = screen.getByLabelText('Picture of Sled push');
+    expect(picture.findByType(Image).props.contentFit).toBe('contain');
   });
 
   test('leaves no file when it is discarded', async () => {

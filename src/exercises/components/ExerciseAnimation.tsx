@@ -35,7 +35,7 @@ export function ExerciseAnimation({
   }, [isPlaying]);
 
   if (poses.length === 0) {
-    return <ExercisePicture exercise={exercise} />;
+    return <ExercisePicture exercise={exercise} photoFit="contain" />;
   }
   // The last pose is the most recognizable; the first is often plain standing.
   const visibleIndex = isMotionReduced

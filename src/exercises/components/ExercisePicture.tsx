@@ -10,12 +10,15 @@ interface ExercisePictureProps {
   exercise: ExerciseSummary;
   /** The space around an illustration. Other pictures reach the edges. */
   illustrationMargin?: number;
+  /** `cover` crops a photo to its parent; `contain` shows all of it. */
+  photoFit?: 'cover' | 'contain';
 }
 
 /** Fills its parent with the exercise's photo or still illustration. */
 export function ExercisePicture({
   exercise: { id, type, photoFileName, illustrationSlug },
   illustrationMargin = 0,
+  photoFit = 'cover',
 }: ExercisePictureProps): ReactElement {
   const { photoStore } = useServices();
   const source = photoFileName
@@ -28,7 +31,7 @@ export function ExercisePicture({
     <Image
       source={source}
       recyclingKey={id}
-      contentFit={photoFileName ? 'cover' : 'contain'}
+      contentFit={photoFileName ? photoFit : 'contain'}
       style={[styles.picture, !photoFileName && { margin: illustrationMargin }]}
     />
   );
