@@ -103,7 +103,7 @@ export function ExerciseForm({
         <PhotoField form={form} photo={photo} />
         <NameField
           form={form}
-          exercises={library.exercises}
+          library={library}
           onOpenExercise={id =>
             navigation.navigate('ExerciseDetail', {
               exerciseId: id,

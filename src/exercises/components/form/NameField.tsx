@@ -3,24 +3,26 @@ import { TextField } from '../../../components/fields/TextField';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import type { ExerciseFormState } from '../../hooks/useExerciseForm';
-import type { Exercise } from '../../models/exercise';
+import type { ExerciseLibrary } from '../../hooks/useExerciseLibrary';
 import { describeExercise } from '../../utils/describeExercise';
 import { getLibraryIndex } from '../../utils/libraryIndex';
 import { ExerciseThumbnail } from '../ExerciseThumbnail';
 
 interface NameFieldProps {
   form: ExerciseFormState;
-  exercises: readonly Exercise[];
+  library: ExerciseLibrary;
   onOpenExercise: (exerciseId: string) => void;
 }
 
 export function NameField({
   form: { draft, errors, updateDraft },
-  exercises,
+  library,
   onOpenExercise,
 }: NameFieldProps): ReactElement {
-  const existingExercise = getLibraryIndex(exercises)
-    .listExercisesNamed(draft.name)
+  const existingExercise = [library.exercises, library.deletedExercises]
+    .flatMap(exercises =>
+      getLibraryIndex(exercises).listExercisesNamed(draft.name),
+    )
     .find(exercise => exercise.id !== draft.id);
   return (
     <>
@@ -35,7 +37,11 @@ export function NameField({
       {existingExercise && (
         <Notice
           severity="info"
-          message="An exercise already has this name. You can still save yours."
+          message={
+            existingExercise.deletedAt === null
+              ? 'An exercise already has this name. You can still save yours.'
+              : 'You deleted an exercise with this name. Open it to restore it with its results, or save a new one.'
+          }
         >
           <ListRow
             leading={<ExerciseThumbnail exercise={existingExercise} />}
