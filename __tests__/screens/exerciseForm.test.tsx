@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import * as exerciseRepository from '../../src/exercises/repositories/exerciseRepository';
 import { saveWorkout } from '../../src/workouts/repositories/workoutRepository';
 import {
   enterText,
@@ -105,6 +106,17 @@ describe('a new exercise', () => {
     ]);
   });
 
+  test('is saved without reloading the built-in exercises', async () => {
+    const listBuiltInExercises = jest.spyOn(
+      exerciseRepository,
+      'listBuiltInExercises',
+    );
+
+    await pressButton('Save');
+
+    expect(listBuiltInExercises).not.toHaveBeenCalled();
+  });
+
   test('is saved once on a double tap', async () => {
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
@@ -182,4 +194,19 @@ describe('editing an exercise that has a workout and a log', () => {
 
     expect(screen.getByLabelText('Best: 20 kg')).toBeOnTheScreen();
   });
+});
+
+test('the name of a deleted exercise leads to restoring it', async () => {
+  const services = await launchLibrary([
+    buildCustomExercise({ name: 'Quad set', deletedAt: 1 }),
+  ]);
+  await pressButton('New exercise');
+  await enterText('Name', 'quad set');
+
+  await pressButton(/^Quad set/);
+  await pressButton('Restore');
+
+  expect(await listCustomExercises(services)).toMatchObject([
+    { name: 'Quad set', deletedAt: null },
+  ]);
 });

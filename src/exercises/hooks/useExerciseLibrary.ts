@@ -1,8 +1,11 @@
-import type { Queryable } from '../../database/database';
+import { useQueryClient } from '@tanstack/react-query';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { indexById } from '../../utils/collections';
 import type { Exercise } from '../models/exercise';
-import { listExercises } from '../repositories/exerciseRepository';
+import {
+  listBuiltInExercises,
+  listCustomExercises,
+} from '../repositories/exerciseRepository';
 
 export interface ExerciseLibrary {
   /** The exercises on offer: all but the deleted ones. */
@@ -12,10 +15,7 @@ export interface ExerciseLibrary {
   getExercise: (exerciseId: string) => Exercise;
 }
 
-async function loadExerciseLibrary(
-  database: Queryable,
-): Promise<ExerciseLibrary> {
-  const allExercises = await listExercises(database);
+function createExerciseLibrary(allExercises: Exercise[]): ExerciseLibrary {
   const exercisesById = indexById(allExercises);
   return {
     exercises: allExercises.filter(exercise => exercise.deletedAt === null),
@@ -33,9 +33,19 @@ async function loadExerciseLibrary(
 }
 
 export function useExerciseLibrary(): ExerciseLibrary | undefined {
+  const queryClient = useQueryClient();
   return useDatabaseQuery({
     key: ['exerciseLibrary'],
     entities: ['exercises'],
-    read: loadExerciseLibrary,
+    read: async database => {
+      // Built-in rows change only at startup, so no write invalidates them.
+      const builtInExercises = await queryClient.fetchQuery({
+        queryKey: ['builtInExercises'],
+        queryFn: () => listBuiltInExercises(database),
+        gcTime: Infinity,
+      });
+      const customExercises = await listCustomExercises(database);
+      return createExerciseLibrary([...builtInExercises, ...customExercises]);
+    },
   });
 }

@@ -24,6 +24,22 @@ export async function listExercises(database: Queryable): Promise<Exercise[]> {
   return database.select().from(exercises);
 }
 
+export async function listBuiltInExercises(
+  database: Queryable,
+): Promise<Exercise[]> {
+  return database.select().from(exercises).where(eq(exercises.isBuiltIn, true));
+}
+
+/** Includes deleted exercises. */
+export async function listCustomExercises(
+  database: Queryable,
+): Promise<Exercise[]> {
+  return database
+    .select()
+    .from(exercises)
+    .where(eq(exercises.isBuiltIn, false));
+}
+
 export async function listExerciseSummaries(
   database: Queryable,
   exerciseIds: string[],
