@@ -44,7 +44,10 @@ export function ExerciseFacts({
           }
         />
         {aliases.length > 0 && (
-          <ListRow title="Also called" subtitle={aliases.join(', ')} />
+          <ListRow
+            title="Other names and variants"
+            subtitle={aliases.join(', ')}
+          />
         )}
         {exercise.deletedAt === null && (
           <SwitchRow
