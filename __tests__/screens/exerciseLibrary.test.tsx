@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createSampleExercises } from '../../dev/sampleData/sampleExercises';
 import { insertRows } from '../../src/database/insertRows';
 import { exercises } from '../../src/database/schema/exercises';
-import * as exerciseSearch from '../../src/exercises/utils/exerciseSearch';
-import { pressButton, pressControl } from '../support/appDriver';
+import * as searchIndex from '../../src/exercises/utils/searchIndex';
+import { flushUpdates, pressButton, pressControl } from '../support/appDriver';
 import { buildCustomExercise } from '../support/builders';
 import {
   launchLibrary,
@@ -47,22 +47,17 @@ describe('search', () => {
 });
 
 describe('the search index', () => {
-  const createSearchIndex = jest.spyOn(exerciseSearch, 'createSearchIndex');
+  const indexExercise = jest.spyOn(searchIndex, 'indexExercise');
 
   beforeEach(async () => {
-    createSearchIndex.mockClear();
+    indexExercise.mockClear();
     await launchLibrary();
   });
 
-  test('is not built to open the tab', () => {
-    expect(screen.getByText('340 exercises')).toBeVisible();
-    expect(createSearchIndex).not.toHaveBeenCalled();
-  });
+  test('is built before the first keystroke', async () => {
+    await flushUpdates(200);
 
-  test('is built when the search field gains focus', () => {
-    fireEvent(screen.getByLabelText('Search exercises'), 'focus');
-
-    expect(createSearchIndex).toHaveBeenCalledTimes(1);
+    expect(indexExercise).toHaveBeenCalledTimes(340);
   });
 
   test('is not rebuilt on a keystroke', async () => {
@@ -70,7 +65,7 @@ describe('the search index', () => {
     await searchLibrary('ro');
     await searchLibrary('row');
 
-    expect(createSearchIndex).toHaveBeenCalledTimes(1);
+    expect(indexExercise).toHaveBeenCalledTimes(340);
   });
 });
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { enterText, pressButton, pressControl } from '../support/appDriver';
 import { buildSingle, getBuiltIn } from '../support/builders';
 import { getSavedWorkout, launchEditor } from '../support/editorDriver';
@@ -16,6 +17,14 @@ async function createExercise(name) {
   await pressButton('New exercise');
   await enterText('Name', name);
   await pressButton('Save');
+}
+
+function emitKeyboardEvents(action: 'Show' | 'Hide') {
+  const event = { endCoordinates: { screenY: 500, height: 300 } };
+  return act(async () => {
+    DeviceEventEmitter.emit(`keyboardWill${action}`, event);
+    DeviceEventEmitter.emit(`keyboardDid${action}`, event);
+  });
 }
 
 beforeEach(async () => {
@@ -77,6 +86,28 @@ describe('with two exercises selected in separate searches', () => {
     expect(
       screen.getByLabelText('Deselect Sled push, number 3'),
     ).toBeOnTheScreen();
+  });
+
+  describe('and the keyboard open', () => {
+    beforeEach(() => emitKeyboardEvents('Show'));
+
+    test('the chips and the footer are hidden', () => {
+      expect(screen.queryByText('Body part')).toBeNull();
+      expect(screen.queryByText('Add 2 exercises')).toBeNull();
+    });
+
+    test('Add in the header appends them', async () => {
+      await pressButton('Add 2');
+
+      expect(await saveAndListExerciseIds()).toHaveLength(3);
+    });
+
+    test('closing it shows the chips and the footer again', async () => {
+      await emitKeyboardEvents('Hide');
+
+      expect(screen.getByText('Body part')).toBeOnTheScreen();
+      expect(screen.getByText('Add 2 exercises')).toBeOnTheScreen();
+    });
   });
 
   test('Back asks before dropping the selection', async () => {

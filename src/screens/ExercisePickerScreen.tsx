@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/screen/Screen';
@@ -9,6 +10,7 @@ import {
 import { SelectionFooter } from '../exercises/components/grid/SelectionFooter';
 import { SortButton } from '../exercises/components/grid/SortButton';
 import { useLibraryControls } from '../exercises/hooks/useLibraryControls';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useDiscardGuard } from '../navigation/hooks/useDiscardGuard';
 import {
   createReturnAction,
@@ -27,6 +29,7 @@ export function ExercisePickerScreen({
   const source = useExerciseGridSource();
   const controls = useLibraryControls();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const gridRef = useRef<ExerciseGridRef>(null);
   const disableGuard = useDiscardGuard(selectedIds.length > 0);
 
@@ -63,30 +66,42 @@ export function ExercisePickerScreen({
       requester: formRequester,
     });
 
+  function confirmSelection(): void {
+    disableGuard();
+    returnExercises(...selectedIds);
+  }
+
   return (
     <Screen
       title={title}
       onBack={navigation.goBack}
       actions={
-        <>
-          <SortButton controls={controls} />
-          <IconButton
-            icon="plus"
-            label="New exercise"
-            onPress={() => openForm()}
+        // Replaces the footer, which would cover the results above a keyboard.
+        isKeyboardVisible && selectedIds.length > 0 ? (
+          <Button
+            isCompact
+            label={`Add ${selectedIds.length}`}
+            onPress={confirmSelection}
           />
-        </>
+        ) : (
+          <>
+            <SortButton controls={controls} />
+            <IconButton
+              icon="plus"
+              label="New exercise"
+              onPress={() => openForm()}
+            />
+          </>
+        )
       }
       footer={
         isMultiple &&
+        !isKeyboardVisible &&
         source && (
           <SelectionFooter
             exercises={selectedIds.map(source.library.getExercise)}
             onDeselect={toggleExercise}
-            onConfirm={() => {
-              disableGuard();
-              returnExercises(...selectedIds);
-            }}
+            onConfirm={confirmSelection}
           />
         )
       }

@@ -10,6 +10,7 @@ import {
 } from '../exercises/components/grid/ExerciseGrid';
 import { SortButton } from '../exercises/components/grid/SortButton';
 import { useLibraryControls } from '../exercises/hooks/useLibraryControls';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
 import { useExerciseGridSource } from './hooks/useExerciseGridSource';
 
@@ -17,6 +18,7 @@ export function ExercisesScreen(): ReactElement {
   const navigation = useRootNavigation();
   const source = useExerciseGridSource();
   const controls = useLibraryControls();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const gridRef = useRef<ExerciseGridRef>(null);
   useScrollToTop(gridRef);
 
@@ -31,7 +33,7 @@ export function ExercisesScreen(): ReactElement {
   return (
     <Screen
       title="Exercises"
-      titleMode="large"
+      titleMode={isKeyboardVisible ? 'inline' : 'large'}
       actions={
         <>
           <SortButton controls={controls} />

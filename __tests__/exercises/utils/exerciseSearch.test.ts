@@ -47,6 +47,17 @@ const EXPECTED_FIRST_SLUGS = {
     'bycicle crunch': 'bicycle-crunch',
     romain: 'romanian-deadlift',
   },
+  'corrects a typo at a space or in a short word': {
+    benchnpress: 'barbell-bench-press',
+    'cablec runch': 'cable-crunch',
+    latpulldwon: 'lat-pulldown',
+    'pull ip': 'pull-up',
+    'pendlay ow': 'pendlay-row',
+  },
+  'corrects a typo that spells another word': {
+    'heel side': 'heel-slide',
+    'warrior tree': 'warrior-three',
+  },
   'expands abbreviations and synonyms': {
     'db rdl': 'dumbbell-romanian-deadlift',
     'seated db ohp': 'seated-dumbbell-shoulder-press',
@@ -119,6 +130,10 @@ describe('searchExercises', () => {
     ['lats', 'pull-up'],
     ['upper body', 'dip'],
     ['warm up', 'arm-circles'],
+    ['physical therapy', 'clamshell'],
+    ['weightlifting', 'snatch'],
+    ['beginner chest', 'knee-push-up'],
+    ['leg day', 'front-squat'],
   ])('reads "%s" as a category of %s', (query, expectedSlug) => {
     expect(searchSlugs(query)).toContain(expectedSlug);
   });

@@ -50,3 +50,18 @@ test('shares one index per exercise list', () => {
     getLibraryIndex(BUILT_IN_EXERCISES),
   );
 });
+
+test('indexes one batch of exercises for search at a time', () => {
+  const index = createLibraryIndex(BUILT_IN_EXERCISES);
+
+  const remainingCounts = [200, 200, 200].map(index.extendSearchIndex);
+
+  expect(remainingCounts).toEqual([140, 0, 0]);
+});
+
+test('completes a partial search index on demand', () => {
+  const index = createLibraryIndex(BUILT_IN_EXERCISES);
+  index.extendSearchIndex(40);
+
+  expect(index.getSearchIndex().entries).toHaveLength(340);
+});

@@ -8,6 +8,7 @@ import { getLibraryIndex } from '../utils/libraryIndex';
 import { queryLibrary, type LibraryResult } from '../utils/queryLibrary';
 import type { ExerciseLibrary } from './useExerciseLibrary';
 import type { LibraryControls } from './useLibraryControls';
+import { useSearchIndexing } from './useSearchIndexing';
 
 export interface GridSource {
   library: ExerciseLibrary;
@@ -29,8 +30,6 @@ interface GridContent {
   result: LibraryResult;
   rows: GridRow[];
   newName: string | undefined;
-  /** Builds the search index ahead of the first keystroke. */
-  prepareSearch: () => void;
 }
 
 export function useGridContent({
@@ -40,6 +39,7 @@ export function useGridContent({
   showsDeleted = false,
 }: GridContentOptions): GridContent {
   const index = getLibraryIndex(library.exercises);
+  useSearchIndexing(index);
   const result = useMemo(
     () => queryLibrary(index, { searchText, filters, favoriteIds, recentIds }),
     [index, searchText, filters, favoriteIds, recentIds],
@@ -62,10 +62,5 @@ export function useGridContent({
 
   const name = searchText.trim();
   const isNewName = name !== '' && index.listExercisesNamed(name).length === 0;
-  return {
-    result,
-    rows,
-    newName: isNewName ? name : undefined,
-    prepareSearch: index.getSearchIndex,
-  };
+  return { result, rows, newName: isNewName ? name : undefined };
 }

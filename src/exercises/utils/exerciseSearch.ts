@@ -4,15 +4,15 @@ import { findFullMatches, findPartialMatches } from './searchCandidates';
 import { getRarity } from './searchPopularity';
 import { listQueryVariants } from './searchQueryVariants';
 import { rankResults, scoreEntries, type SearchResult } from './searchRanking';
-import { createVocabulary, type Vocabulary } from './searchVocabulary';
-import { matchWords } from './searchWordMatches';
+import { findTitleCorrections } from './searchTitleCorrection';
+import {
+  createEmptyIndex,
+  indexExercise,
+  type SearchIndex,
+} from './searchIndex';
+import { matchWords, type WordMatch } from './searchWordMatches';
 import { findDetailStems } from './searchWordRoles';
 import { tokenizeText, type Word } from './searchWords';
-
-export interface SearchIndex {
-  exercises: readonly Exercise[];
-  vocabulary: Vocabulary;
-}
 
 /** Bounds the work for pasted text. */
 const MAX_QUERY_LENGTH = 120;
@@ -21,12 +21,14 @@ const SINGLE_LETTER = /^[a-z]$/;
 const EXACT_NAME_COST = -1;
 
 export function createSearchIndex(exercises: readonly Exercise[]): SearchIndex {
-  return { exercises, vocabulary: createVocabulary(exercises) };
+  const searchIndex = createEmptyIndex();
+  exercises.forEach(exercise => indexExercise(searchIndex, exercise));
+  return searchIndex;
 }
 
 /** Reads names only: with aliases and categories, a letter matches almost everything. */
 function searchByInitial(
-  { entries }: Vocabulary,
+  { entries }: SearchIndex,
   letter: string,
 ): SearchResult[] {
   const hasInitial = ({ spelling }: Word): boolean => spelling[0] === letter;
@@ -45,19 +47,36 @@ function searchByInitial(
   return results;
 }
 
-function searchByWords(vocabulary: Vocabulary, query: string): SearchResult[] {
+/** The word matches of each variant of `query`. */
+function matchVariants(searchIndex: SearchIndex, query: string): WordMatch[][] {
   const detailStems = findDetailStems(query);
-  const variants = listQueryVariants(vocabulary, query).map(words =>
-    matchWords(vocabulary, words, detailStems),
+  return listQueryVariants(searchIndex, query).map(words =>
+    matchWords(searchIndex, words, detailStems),
   );
-  const results = variants.flatMap(matches =>
-    scoreEntries(findFullMatches(matches), matches),
+}
+
+function scoreFullMatches(matches: WordMatch[]): SearchResult[] {
+  return scoreEntries(findFullMatches(matches), matches);
+}
+
+function searchByWords(
+  searchIndex: SearchIndex,
+  query: string,
+): SearchResult[] {
+  const variants = matchVariants(searchIndex, query);
+  const results = variants.flatMap(scoreFullMatches);
+  if (results.length > 0) {
+    return results;
+  }
+  const corrections = findTitleCorrections(searchIndex, query);
+  if (corrections.length > 0) {
+    return corrections
+      .flatMap(title => matchVariants(searchIndex, title))
+      .flatMap(scoreFullMatches);
+  }
+  return variants.flatMap(matches =>
+    scoreEntries(findPartialMatches(matches), matches),
   );
-  return results.length > 0
-    ? results
-    : variants.flatMap(matches =>
-        scoreEntries(findPartialMatches(matches), matches),
-      );
 }
 
 /** Breaks the tie with names that differ only in plurals, spacing or synonyms. */
@@ -70,20 +89,22 @@ function promoteExactName(result: SearchResult, query: string): SearchResult {
 
 /** Best match first. A blank query returns all exercises in the given order. */
 export function searchExercises(
-  { exercises, vocabulary }: SearchIndex,
+  searchIndex: SearchIndex,
   query: string,
 ): Exercise[] {
   const text = query.trim().slice(0, MAX_QUERY_LENGTH);
   const words = tokenizeText(text);
   if (words.length === 0) {
     // `text` is blank, or only punctuation, which the index omits.
-    return exercises.filter(({ name }) => name.includes(text));
+    return searchIndex.entries
+      .map(entry => entry.exercise)
+      .filter(({ name }) => name.includes(text));
   }
   if (words.length === 1 && SINGLE_LETTER.test(words[0].spelling)) {
-    return rankResults(searchByInitial(vocabulary, words[0].spelling));
+    return rankResults(searchByInitial(searchIndex, words[0].spelling));
   }
   return rankResults(
-    searchByWords(vocabulary, text).map(result =>
+    searchByWords(searchIndex, text).map(result =>
       promoteExactName(result, text),
     ),
   );

@@ -1,8 +1,9 @@
 import { groupItems } from '../../utils/collections';
 import { normalizeText } from '../../utils/normalizeText';
 import type { Exercise } from '../models/exercise';
-import { createSearchIndex, type SearchIndex } from './exerciseSearch';
+import { createSearchIndex } from './exerciseSearch';
 import { createFacetMasks, type FacetMasks } from './facetMasks';
+import { indexExercise, type SearchIndex } from './searchIndex';
 
 export interface LibraryEntry {
   exercise: Exercise;
@@ -21,7 +22,9 @@ export interface LibraryIndex {
   listEntries: (exerciseIds: readonly string[]) => LibraryEntry[];
   /** Ignores case, accents, punctuation and spacing. */
   listExercisesNamed: (name: string) => Exercise[];
-  /** Builds the search index on the first call. */
+  /** Indexes up to `batchSize` more exercises for search. Returns how many remain. */
+  extendSearchIndex: (batchSize: number) => number;
+  /** Indexes the remaining exercises first. */
   getSearchIndex: () => SearchIndex;
 }
 
@@ -71,7 +74,15 @@ export function createLibraryIndex(
   }));
   const entriesById = new Map(entries.map(entry => [entry.exercise.id, entry]));
   const itemsByName = groupItems(sorted, item => removeSpaces(item.sortKey));
-  let searchIndex: SearchIndex | undefined;
+  const searchIndex = createSearchIndex([]);
+
+  function extendSearchIndex(batchSize: number): number {
+    const start = searchIndex.entries.length;
+    for (const exercise of exercises.slice(start, start + batchSize)) {
+      indexExercise(searchIndex, exercise);
+    }
+    return exercises.length - searchIndex.entries.length;
+  }
 
   return {
     entries,
@@ -83,8 +94,9 @@ export function createLibraryIndex(
       (itemsByName.get(removeSpaces(toSortKey(name))) ?? []).map(
         item => item.exercise,
       ),
+    extendSearchIndex,
     getSearchIndex() {
-      searchIndex ??= createSearchIndex(exercises);
+      extendSearchIndex(exercises.length);
       return searchIndex;
     },
   };

@@ -1,6 +1,6 @@
 import { removeDuplicates } from '../../utils/collections';
 import type { WordMatch } from './searchWordMatches';
-import type { SearchEntry, Term } from './searchVocabulary';
+import type { SearchEntry, Term } from './searchIndex';
 
 function isKeyword({ role }: Term | WordMatch): boolean {
   return role === 'keyword';

@@ -1,5 +1,6 @@
 import type {
   BodyPart,
+  DifficultyLevel,
   Discipline,
   Equipment,
   ExerciseType,
@@ -13,12 +14,17 @@ import {
 import type { Exercise } from '../models/exercise';
 
 type Category =
-  BodyPart | Equipment | ExerciseType | Discipline | Exercise['bodyPosition'];
+  | BodyPart
+  | Equipment
+  | ExerciseType
+  | Discipline
+  | DifficultyLevel
+  | Exercise['bodyPosition'];
 
 /** What people call a category, besides its label. */
 const EVERYDAY_WORDS: Partial<Record<Category, string>> = {
   chest: 'upper body',
-  back: 'upper body, lats, traps',
+  back: 'upper body, lats',
   shoulders: 'upper body, delts',
   biceps: 'upper body, arms',
   triceps: 'upper body, arms',
@@ -32,8 +38,11 @@ const EVERYDAY_WORDS: Partial<Record<Category, string>> = {
   cable: 'rope',
   stretch: 'flexibility, cooldown',
   mobility: 'warmup',
+  conditioning: 'hiit',
   calisthenics: 'bodyweight',
-  physio: 'physiotherapy, rehab',
+  physio: 'physiotherapy, physical therapy, pt, rehab, rehabilitation',
+  beginner: 'beginner',
+  advanced: 'advanced',
   standing: 'standing',
   kneeling: 'kneeling',
   seated: 'seated',
@@ -48,6 +57,7 @@ export function listCategoryTexts({
   equipment,
   type,
   discipline,
+  difficultyLevel,
   bodyPosition,
 }: Exercise): string[] {
   return [
@@ -59,6 +69,7 @@ export function listCategoryTexts({
     EVERYDAY_WORDS[type],
     discipline && DISCIPLINE_LABELS[discipline],
     discipline && EVERYDAY_WORDS[discipline],
+    EVERYDAY_WORDS[difficultyLevel],
     EVERYDAY_WORDS[bodyPosition],
   ].filter(text => typeof text === 'string');
 }

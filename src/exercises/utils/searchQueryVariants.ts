@@ -1,5 +1,5 @@
 import { replaceSynonyms } from './searchSynonyms';
-import type { Term, Vocabulary } from './searchVocabulary';
+import type { Term, SearchIndex } from './searchIndex';
 import { createWord, tokenizeText, type Word } from './searchWords';
 
 const MIN_UNFINISHED_COMPOUND_LENGTH = 5;
@@ -11,7 +11,7 @@ const MAX_COMPOUND_PARTS = 6;
  * "pull", "ups". The last word may be incomplete.
  */
 function splitCompound(
-  terms: Vocabulary['terms'],
+  terms: SearchIndex['terms'],
   text: string,
   leadingTerms: Term[] = [],
 ): Word[] | undefined {
@@ -41,7 +41,7 @@ function canFollow({ nextTerms }: Term, word: Word): boolean {
   return [...nextTerms].some(({ stem }) => stem.startsWith(word.stem));
 }
 
-function splitWord({ terms }: Vocabulary, word: Word): Word[] {
+function splitWord({ terms }: SearchIndex, word: Word): Word[] {
   const parts = splitCompound(terms, word.spelling) ?? [word];
   // "pullu" is an unfinished "pull up", but "curls" is not "curl s".
   const canBeUnfinished =
@@ -53,7 +53,7 @@ function splitWord({ terms }: Vocabulary, word: Word): Word[] {
 }
 
 /** Joins adjacent words that start an indexed word: "dead li" → "deadli". */
-function joinWords({ termTree }: Vocabulary, words: Word[]): Word[] {
+function joinWords({ termTree }: SearchIndex, words: Word[]): Word[] {
   const result = words.slice(0, 1);
   for (const word of words.slice(1)) {
     const lastIndex = result.length - 1;
@@ -69,7 +69,7 @@ function joinWords({ termTree }: Vocabulary, words: Word[]): Word[] {
 }
 
 function countUnknownWords(
-  { terms, termTree }: Vocabulary,
+  { terms, termTree }: SearchIndex,
   words: Word[],
 ): number {
   return words.filter(
@@ -84,18 +84,18 @@ function countUnknownWords(
  * read as a typo.
  */
 export function listQueryVariants(
-  vocabulary: Vocabulary,
+  searchIndex: SearchIndex,
   query: string,
 ): Word[][] {
   const words = tokenizeText(query);
   const variants = [
     words,
-    replaceSynonyms(words.flatMap(word => splitWord(vocabulary, word))),
-    replaceSynonyms(joinWords(vocabulary, words)),
+    replaceSynonyms(words.flatMap(word => splitWord(searchIndex, word))),
+    replaceSynonyms(joinWords(searchIndex, words)),
   ];
   const keys = variants.map(variant => variant.map(({ stem }) => stem).join());
   const unknownCounts = variants.map(variant =>
-    countUnknownWords(vocabulary, variant),
+    countUnknownWords(searchIndex, variant),
   );
   const minUnknownCount = Math.min(...unknownCounts);
   return variants.filter(

@@ -2,7 +2,7 @@ import { groupItems } from '../../utils/collections';
 import type { Exercise } from '../models/exercise';
 import { getRarity } from './searchPopularity';
 import { scoreTitles } from './searchTitleScore';
-import type { SearchEntry } from './searchVocabulary';
+import type { SearchEntry } from './searchIndex';
 import type { WordMatch } from './searchWordMatches';
 import type { WordRole } from './searchWordRoles';
 

@@ -20,13 +20,15 @@ const SYNONYMS_BY_PHRASE: Record<string, string[]> = {
   'foam roll': ['foam rolling', 'foam roller', 'smr'],
 
   ab: ['abdominal'],
+  biceps: ['bis'],
   calf: ['calves'],
   chest: ['pec', 'pectoral'],
   delt: ['deltoid'],
-  hamstring: ['ham'],
+  hamstring: ['ham', 'hammies'],
   lat: ['latissimus'],
   quad: ['quadriceps'],
   'rear delt': ['posterior delt'],
+  triceps: ['tris'],
 
   'clean and jerk': ['c&j', 'cnj'],
   'close grip': ['cg'],
@@ -43,6 +45,7 @@ const SYNONYMS_BY_PHRASE: Record<string, string[]> = {
   'single arm': ['one arm', '1 arm', 'one handed', 'unilateral', 'sa'],
   'single leg': ['one leg', '1 leg', 'one legged', 'sl'],
   leg: ['legged'],
+  lifting: ['weightlifting', 'weight training', 'bodybuilding'],
   lying: ['laying'],
   seated: ['sitting'],
 

@@ -1,4 +1,4 @@
-import { findExactTerm, type Term, type Vocabulary } from './searchVocabulary';
+import { findExactTerm, type Term, type SearchIndex } from './searchIndex';
 import { createWord, type Word } from './searchWords';
 
 /** The cost of reading a query word as `term`; 0 for an exact match. */
@@ -16,16 +16,16 @@ const MIN_TRANSPOSED_PREFIX_LENGTH = 5;
 const MIN_TWO_EDITS_LENGTH = 7;
 
 export function findEqualTerms(
-  vocabulary: Vocabulary,
+  searchIndex: SearchIndex,
   word: Word,
   cost = 0,
 ): TermCost[] {
-  const term = findExactTerm(vocabulary, word);
+  const term = findExactTerm(searchIndex, word);
   return term ? [[term, cost]] : [];
 }
 
 export function findCompletions(
-  { termTree }: Vocabulary,
+  { termTree }: SearchIndex,
   { spelling }: Word,
 ): TermCost[] {
   return Array.from(termTree.atPrefix(spelling).values(), term => {
@@ -36,7 +36,7 @@ export function findCompletions(
 
 /** "squatting" → "squat", "inclined" → "incline". */
 export function findBaseForms(
-  { terms }: Vocabulary,
+  { terms }: SearchIndex,
   { stem }: Word,
 ): TermCost[] {
   const root = INFLECTED_STEM.exec(stem)?.[1];
@@ -45,7 +45,7 @@ export function findBaseForms(
 }
 
 export function findSubstrings(
-  { terms }: Vocabulary,
+  { terms }: SearchIndex,
   { spelling }: Word,
 ): TermCost[] {
   return [...terms.values()]
@@ -55,7 +55,7 @@ export function findSubstrings(
 
 /** MiniSearch counts a transposition as two edits, so each is looked up directly. */
 function findTranspositions(
-  vocabulary: Vocabulary,
+  searchIndex: SearchIndex,
   { spelling }: Word,
 ): TermCost[] {
   const transposedWords = Array.from(spelling.slice(1), (letter, index) =>
@@ -67,21 +67,21 @@ function findTranspositions(
     ),
   );
   return transposedWords.flatMap(word => [
-    ...findEqualTerms(vocabulary, word, TRANSPOSITION_COST),
+    ...findEqualTerms(searchIndex, word, TRANSPOSITION_COST),
     ...(spelling.length >= MIN_TRANSPOSED_PREFIX_LENGTH
-      ? findCompletions(vocabulary, word)
+      ? findCompletions(searchIndex, word)
       : []),
   ]);
 }
 
 export function findCorrections(
-  vocabulary: Vocabulary,
+  searchIndex: SearchIndex,
   word: Word,
 ): TermCost[] {
   const maxEdits = word.spelling.length >= MIN_TWO_EDITS_LENGTH ? 2 : 1;
   const editedTerms = Array.from(
-    vocabulary.termTree.fuzzyGet(word.stem, maxEdits).values(),
+    searchIndex.termTree.fuzzyGet(word.stem, maxEdits).values(),
     ([term, editCount]): TermCost => [term, editCount * EDIT_COST],
   );
-  return [...editedTerms, ...findTranspositions(vocabulary, word)];
+  return [...editedTerms, ...findTranspositions(searchIndex, word)];
 }

@@ -1,4 +1,4 @@
-import type { Term } from './searchVocabulary';
+import type { Term } from './searchIndex';
 import type { WordMatch } from './searchWordMatches';
 import type { WordRole } from './searchWordRoles';
 

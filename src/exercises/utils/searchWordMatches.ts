@@ -6,7 +6,7 @@ import {
   findSubstrings,
   type TermCost,
 } from './searchTermLookup';
-import type { SearchEntry, Term, Vocabulary } from './searchVocabulary';
+import type { SearchEntry, Term, SearchIndex } from './searchIndex';
 import { getWordRole, type WordRole } from './searchWordRoles';
 import type { Word } from './searchWords';
 
@@ -27,7 +27,7 @@ const MIN_ONLY_WORD_TYPO_LENGTH = 4;
 
 /** The terms that `word` can mean if it is spelled correctly. */
 function findLiteralTerms(
-  vocabulary: Vocabulary,
+  searchIndex: SearchIndex,
   word: Word,
   isLastWord: boolean,
 ): TermCost[] {
@@ -36,16 +36,16 @@ function findLiteralTerms(
     isLastWord ||
     (spelling.length >= MIN_ABBREVIATION_LENGTH &&
       getWordRole(word) === 'keyword');
-  return findEqualTerms(vocabulary, word).concat(
-    findBaseForms(vocabulary, word),
-    canBePrefix ? findCompletions(vocabulary, word) : [],
+  return findEqualTerms(searchIndex, word).concat(
+    findBaseForms(searchIndex, word),
+    canBePrefix ? findCompletions(searchIndex, word) : [],
     // Many scripts join words without spaces.
-    NON_LATIN_CHARACTER.test(spelling) ? findSubstrings(vocabulary, word) : [],
+    NON_LATIN_CHARACTER.test(spelling) ? findSubstrings(searchIndex, word) : [],
   );
 }
 
 function findApproximateTerms(
-  vocabulary: Vocabulary,
+  searchIndex: SearchIndex,
   word: Word,
   isOnlyWord: boolean,
 ): TermCost[] {
@@ -54,9 +54,9 @@ function findApproximateTerms(
     ? MIN_ONLY_WORD_TYPO_LENGTH
     : MIN_TYPO_LENGTH;
   return [
-    ...(length >= minTypoLength ? findCorrections(vocabulary, word) : []),
+    ...(length >= minTypoLength ? findCorrections(searchIndex, word) : []),
     ...(length >= MIN_LATIN_SUBSTRING_LENGTH
-      ? findSubstrings(vocabulary, word)
+      ? findSubstrings(searchIndex, word)
       : []),
   ];
 }
@@ -86,14 +86,14 @@ function createWordMatch(
 }
 
 export function matchWords(
-  vocabulary: Vocabulary,
+  searchIndex: SearchIndex,
   words: Word[],
   detailStems: Set<string>,
 ): WordMatch[] {
   return words.map((word, index) => {
     const role = getWordRole(word);
     const isLastWord = index === words.length - 1;
-    const literalTerms = findLiteralTerms(vocabulary, word, isLastWord);
+    const literalTerms = findLiteralTerms(searchIndex, word, isLastWord);
     if (role !== 'keyword') {
       return createWordMatch(word, role, literalTerms);
     }
@@ -102,7 +102,7 @@ export function matchWords(
       detailStems.has(word.stem) ? 'detail' : role,
       literalTerms.length > 0
         ? literalTerms
-        : findApproximateTerms(vocabulary, word, words.length === 1),
+        : findApproximateTerms(searchIndex, word, words.length === 1),
     );
   });
 }

@@ -15,8 +15,8 @@ const QUALIFIERS = `
 
 /** Includes the second word of a qualifier, so that "wide grip" counts once. */
 const STOP_WORDS = `
-  a an and at attachment exercise for grip handle in of on over stance the to
-  using with workout`;
+  a an and at attachment day exercise for grip handle in of on over stance the
+  to using with workout`;
 
 /** Starts the details of a name: "Pulldown (V-bar)", "Row - Underhand". */
 const DETAILS_SEPARATOR = /[([]|\s[-–]\s/;

@@ -46,3 +46,8 @@ export function tokenizeText(text: string): Word[] {
     .filter(spelling => spelling !== '')
     .map(createWord);
 }
+
+/** Normalized and without spaces: "Pull-up" → "pullup". */
+export function compactText(text: string): string {
+  return normalizeText(text).replaceAll(' ', '');
+}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../components/fields/SearchField';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { spacing } from '../../../constants/theme';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import {
   useGridContent,
   type GridContentOptions,
@@ -34,9 +35,10 @@ export function ExerciseGrid({
   ...contentOptions
 }: ExerciseGridProps): ReactElement {
   const { controls, source } = contentOptions;
-  const { result, rows, newName, prepareSearch } =
-    useGridContent(contentOptions);
+  const { result, rows, newName } = useGridContent(contentOptions);
   const resultActions = { controls, newName, onCreate };
+  // Above a keyboard, the chips and a row of tiles do not both fit.
+  const isTyping = useIsKeyboardVisible() && controls.searchText !== '';
 
   useEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });
@@ -65,7 +67,6 @@ export function ExerciseGrid({
       label="Search exercises"
       text={controls.searchText}
       onChangeText={controls.changeSearchText}
-      onFocus={prepareSearch}
     />
   );
   return (
@@ -80,7 +81,7 @@ export function ExerciseGrid({
         header={
           <>
             {!isSearchPinned && searchField}
-            <FilterChipRow controls={controls} result={result} />
+            {!isTyping && <FilterChipRow controls={controls} result={result} />}
             {rows.length > 0 && (
               <ResultBar
                 matchCount={result.matches.length}
