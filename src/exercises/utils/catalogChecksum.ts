@@ -3,4 +3,4 @@
  * seeds the built-in exercises only when its stored checksum differs.
  */
 export const CATALOG_CHECKSUM =
-  '17b215293d531b49a602e2a78220f53a22c529df361eee73214816af59790c2b';
+  'fe87261b54768f99ef4eb9451d49c397cf2fcffdb5faa6f9544ca96a1ade95a6';
