@@ -36,6 +36,34 @@ const DATED_SET_COLUMNS = {
   localDate: sessions.localDate,
 };
 
+/** The values of DATED_SET_COLUMNS, in their order. */
+type DatedSetRow = [
+  reps: number | null,
+  weight: number | null,
+  timeSec: number | null,
+  distance: number | null,
+  id: string,
+  sessionId: string,
+  startedAt: number,
+  localDate: string,
+];
+
+/** For a whole history, Drizzle's row mapping costs more than the query. */
+function toDatedSet(row: DatedSetRow): DatedSet {
+  const [reps, weight, timeSec, distance, id, sessionId, startedAt, localDate] =
+    row;
+  return {
+    reps,
+    weight,
+    timeSec,
+    distance,
+    id,
+    sessionId,
+    startedAt,
+    localDate,
+  };
+}
+
 const CHRONOLOGICAL_ORDER = [
   sessions.startedAt,
   sessions.id,
@@ -48,7 +76,7 @@ export async function listExerciseSets(
   exerciseId: string,
   completedSince = Number.MIN_SAFE_INTEGER,
 ): Promise<DatedSet[]> {
-  return database
+  const query = database
     .select(DATED_SET_COLUMNS)
     .from(setLogs)
     .innerJoin(sessions, eq(sessions.id, setLogs.sessionId))
@@ -59,6 +87,7 @@ export async function listExerciseSets(
       ),
     )
     .orderBy(...CHRONOLOGICAL_ORDER);
+  return (await database.values<DatedSetRow>(query)).map(toDatedSet);
 }
 
 /**

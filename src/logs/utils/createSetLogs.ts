@@ -10,6 +10,18 @@ export function createSetLogs(
   return sets.map((set, sequenceIndex) => {
     const setIndex = setCountsByExerciseId.get(set.exerciseId) ?? 0;
     setCountsByExerciseId.set(set.exerciseId, setIndex + 1);
-    return { ...set, id: createId(), sessionId, setIndex, sequenceIndex };
+    // Spreading `set` would multiply the memory that a large restore allocates.
+    return {
+      id: createId(),
+      sessionId,
+      exerciseId: set.exerciseId,
+      setIndex,
+      sequenceIndex,
+      reps: set.reps,
+      weight: set.weight,
+      timeSec: set.timeSec,
+      distance: set.distance,
+      completedAt: set.completedAt,
+    };
   });
 }
