@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { colors } from '../../constants/theme';
+import { accent, colors } from '../../constants/theme';
 import { useAccount } from '../hooks/useAccount';
 import { useAccountActions } from '../hooks/useAccountActions';
 
@@ -20,6 +21,8 @@ export function AccountSection({
   const { signOut, confirmAccountDeletion, isDeleting } =
     useAccountActions(onSignIn);
 
+  const accountIcon = <Icon name="account-circle" color={accent.color} />;
+
   return (
     <Section title="Account">
       {account === null && (
@@ -27,22 +30,35 @@ export function AccountSection({
           <ListRow
             title="Sign in"
             subtitle="Only needed to share your workouts"
+            leading={accountIcon}
             onPress={onSignIn}
           />
         </ListCard>
       )}
       {account && (
         <ListCard>
-          <ListRow title={account.email} subtitle="Signed in" />
-          <ListRow title="Published codes" onPress={onOpenPublishedCodes} />
+          <ListRow
+            title={account.email}
+            subtitle="Signed in"
+            leading={accountIcon}
+          />
+          <ListRow
+            title="Published codes"
+            leading={<Icon name="share-variant-outline" />}
+            onPress={onOpenPublishedCodes}
+          />
           <ListRow
             title="Sign out"
+            leading={<Icon name="logout" />}
             trailing={null}
             onPress={() => signOut(account)}
           />
           <ListRow
             title="Delete account"
             titleColor={colors.destructive}
+            leading={
+              <Icon name="account-remove-outline" color={colors.destructive} />
+            }
             trailing={
               isDeleting && <ActivityIndicator color={colors.secondaryText} />
             }
