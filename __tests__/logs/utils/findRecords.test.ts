@@ -74,6 +74,13 @@ test('60 kg entered again as 132.28 lb is not a record', () => {
   expect(findRecordValues(BENCH_PRESS, 'weight', 60, { weight })).toEqual([]);
 });
 
+test('1.5 km entered again as 1640.42 yd is not a record', () => {
+  const distance = toStoredValue(1640.42, 'yd');
+  expect(findRecordValues(TIMED_ROW, 'distance', 1.5, { distance })).toEqual(
+    [],
+  );
+});
+
 test('a set of 0 reps sets no record', () => {
   expect(
     findRecordValues(BENCH_PRESS, 'weight', 60, { reps: 0, weight: 100 }),

@@ -5,8 +5,16 @@ import {
 } from '../../exercises/models/metrics';
 import type { DatedSet, RecordRules } from '../models/personalRecord';
 
-/** 60 kg is shown as 132.28 lb. Entering that stores 60.001 kg, which is a tie. */
-const WEIGHT_TOLERANCE_KG = 0.005;
+/**
+ * The largest difference that is a tie, in stored units. 60 kg is shown as
+ * 132.28 lb, and entering that stores 60.001 kg.
+ */
+const TOLERANCES: Record<Metric, number> = {
+  reps: 0,
+  time: 0,
+  weight: 0.005,
+  distance: 0.00001,
+};
 
 interface SessionBest {
   set: DatedSet;
@@ -39,13 +47,9 @@ export function isImprovement(
   value: number,
   previousValue: number,
 ): boolean {
-  if (metric !== 'weight') {
-    return value > previousValue;
-  }
-  const gainKg = rules.isAssisted
-    ? previousValue - value
-    : value - previousValue;
-  return gainKg > WEIGHT_TOLERANCE_KG;
+  const isLowerBetter = metric === 'weight' && rules.isAssisted;
+  const gain = isLowerBetter ? previousValue - value : value - previousValue;
+  return gain > TOLERANCES[metric];
 }
 
 /** The first best set of each session, in the order of `sets`. */
