@@ -71,6 +71,24 @@ test('Add set raises the set count', async () => {
   expect(screen.getByText('Set 1 of 3')).toBeOnTheScreen();
 });
 
+test('between two exercises, the menu names the one that each option changes', async () => {
+  await launchFirstSet([
+    buildSingle('push-up', [{ reps: 5, restSec: 30 }]),
+    PLANK,
+    TWO_SQUATS,
+  ]);
+  await pressButton('Done');
+
+  await pressButton('Adjust workout');
+
+  expect(screen.getByRole('button', { name: 'Add set' })).toHaveTextContent(
+    /Push-up/,
+  );
+  expect(screen.getByRole('button', { name: 'Do later' })).toHaveTextContent(
+    /Plank/,
+  );
+});
+
 test('Do later moves on to the next block', async () => {
   await launchFirstSet([TWO_SQUATS, PLANK]);
 

@@ -63,6 +63,16 @@ test('saves notes as they are typed', async () => {
   ]);
 });
 
+test('the session detail shows the typed notes', async () => {
+  await completeWorkout();
+  await enterText('Notes', 'Felt strong');
+
+  await pressButton('Close');
+  await pressButton(/1 set$/);
+
+  expect(screen.getByText('Felt strong')).toBeOnTheScreen();
+});
+
 test('asks before closing with notes that are too long to save', async () => {
   await completeWorkout();
   await enterText('Notes', 'a'.repeat(2001));
