@@ -1,11 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { LogBox } from 'react-native';
+import { Platform } from 'react-native';
+import { ignoreLibraryErrors } from './browser/ignoreLibraryErrors';
 import { DevApp } from './DevApp';
 import { createDevServices } from './devServices';
 
-// react-native-modal subscribes to Android Back on every platform.
-LogBox.ignoreLogs(['BackHandler is not supported on web']);
+if (Platform.OS === 'web') {
+  ignoreLibraryErrors();
+}
 
 const services = createDevServices();
 
