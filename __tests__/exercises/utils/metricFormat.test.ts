@@ -28,3 +28,9 @@ test('converts to imperial units', () => {
 
   expect(formatSets([set], DEFAULT_SETTINGS.us)).toBe('100 yd, 135 lb');
 });
+
+test('rounds a converted distance to whole yards', () => {
+  expect(formatSets([buildSet({ distance: 0.4 })], DEFAULT_SETTINGS.us)).toBe(
+    '437 yd',
+  );
+});

@@ -13,7 +13,7 @@ export interface NumberFieldProps extends Omit<
   value: number | null;
   formatValue: (value: number | null) => string;
   parseText: (text: string) => ParseResult;
-  /** Called on each keystroke that leaves valid text. */
+  /** Called as the user types. Invalid text restores the previous value. */
   onChange: (value: number | null) => void;
 }
 
@@ -21,6 +21,8 @@ interface TypedInput {
   text: string;
   /** The field's value after `text` was typed. */
   value: number | null;
+  /** The field's value before the first keystroke. */
+  initialValue: number | null;
   error?: string;
 }
 
@@ -56,9 +58,12 @@ export function NumberField({
 
   function handleChangeText(text: string): void {
     const result = parseText(text);
-    setLastInput({ text, value, ...result });
-    if ('value' in result) {
-      onChange(result.value);
+    const initialValue = input ? input.initialValue : value;
+    // Invalid text such as "1,000" must not leave its valid prefix as the value.
+    const nextInput = { text, initialValue, value: initialValue, ...result };
+    setLastInput(nextInput);
+    if ('value' in result || value !== initialValue) {
+      onChange(nextInput.value);
     }
   }
 

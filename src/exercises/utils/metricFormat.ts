@@ -22,7 +22,9 @@ export interface MetricQuantity extends Quantity {
 }
 
 function toUnitQuantity(storedValue: number, unit: MeasurementUnit): Quantity {
-  return { value: formatNumber(toDisplayValue(storedValue, unit)), unit };
+  const value = toDisplayValue(storedValue, unit);
+  const isRounded = (unit === 'm' || unit === 'yd') && value >= 100;
+  return { value: formatNumber(isRounded ? Math.round(value) : value), unit };
 }
 
 /** Converts a stored value (reps, s, kg or km) for display. */
