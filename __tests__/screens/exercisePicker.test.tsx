@@ -102,6 +102,13 @@ describe('with two exercises selected in separate searches', () => {
       expect(await saveAndListExerciseIds()).toHaveLength(3);
     });
 
+    test('a search without results offers Create in the result bar', async () => {
+      await searchLibrary('Sled push');
+
+      expect(screen.getByText('0 exercises')).toBeOnTheScreen();
+      expect(screen.getByText('Create “Sled push”')).toBeOnTheScreen();
+    });
+
     test('closing it shows the chips and the footer again', async () => {
       await emitKeyboardEvents('Hide');
 

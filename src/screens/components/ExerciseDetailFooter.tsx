@@ -52,5 +52,5 @@ export function ExerciseDetailFooter({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

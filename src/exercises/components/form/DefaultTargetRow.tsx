@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListRow } from '../../../components/ListRow';
+import { AppText } from '../../../components/AppText';
+import { FieldRow } from '../../../components/fields/FieldRow';
+import { spacing } from '../../../constants/theme';
 import { useSettings } from '../../../settings/hooks/useSettings';
 import type { ExerciseFormState } from '../../hooks/useExerciseForm';
 import { FIELD_BY_METRIC } from '../../models/metrics';
@@ -26,9 +28,9 @@ export function DefaultTargetRow({
   );
   const label = `Default ${metric}${metric === 'distance' ? ` (${unit})` : ''}`;
   return (
-    <ListRow
-      title={label}
-      trailing={
+    <View style={styles.row}>
+      <FieldRow>
+        <AppText style={styles.label}>{label}</AppText>
         <View style={styles.field}>
           <MetricField
             label={label}
@@ -47,9 +49,13 @@ export function DefaultTargetRow({
             }
           />
         </View>
-      }
-    />
+      </FieldRow>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { width: '34%' } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+  label: { flex: 1 },
+  field: { width: '34%' },
+});

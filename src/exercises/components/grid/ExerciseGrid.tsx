@@ -37,7 +37,7 @@ export function ExerciseGrid({
   const { controls, source } = contentOptions;
   const { result, rows, newName } = useGridContent(contentOptions);
   const resultActions = { controls, newName, onCreate };
-  // Above a keyboard, the chips and a row of tiles do not both fit.
+  // Above a keyboard, only the result bar and one row of tiles fit.
   const isTyping = useIsKeyboardVisible() && controls.searchText !== '';
 
   useEffect(() => {
@@ -82,7 +82,7 @@ export function ExerciseGrid({
           <>
             {!isSearchPinned && searchField}
             {!isTyping && <FilterChipRow controls={controls} result={result} />}
-            {rows.length > 0 && (
+            {(rows.length > 0 || isTyping) && (
               <ResultBar
                 matchCount={result.matches.length}
                 {...resultActions}
@@ -90,7 +90,7 @@ export function ExerciseGrid({
             )}
           </>
         }
-        ListEmptyComponent={<NoMatches {...resultActions} />}
+        ListEmptyComponent={isTyping ? null : <NoMatches {...resultActions} />}
       />
     </>
   );

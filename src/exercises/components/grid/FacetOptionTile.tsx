@@ -49,16 +49,16 @@ export function FacetOptionTile({
       <AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
-      <View style={styles.corners}>
-        <Caption>{formatNumber(exerciseCount)}</Caption>
-        {isSelected && (
+      <Caption>{formatNumber(exerciseCount)}</Caption>
+      {isSelected && (
+        <View style={styles.checkMark}>
           <Icon
             name="check-circle"
             size={sizes.iconSmall}
             color={accent.color}
           />
-        )}
-      </View>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -67,8 +67,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: spacing.xxs,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.transparent,
@@ -76,13 +75,5 @@ const styles = StyleSheet.create({
   },
   selectedTile: { borderColor: accent.color, backgroundColor: accent.tint },
   picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
-  corners: {
-    position: 'absolute',
-    top: spacing.xs,
-    left: spacing.sm,
-    right: spacing.sm,
-    flexDirection: 'row-reverse',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  checkMark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });
