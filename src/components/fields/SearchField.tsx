@@ -9,14 +9,12 @@ interface SearchFieldProps {
   label: string;
   text: string;
   onChangeText: (text: string) => void;
-  onFocus?: () => void;
 }
 
 export function SearchField({
   label,
   text,
   onChangeText,
-  onFocus,
 }: SearchFieldProps): ReactElement {
   return (
     <View style={styles.container}>
@@ -27,7 +25,6 @@ export function SearchField({
         placeholder={label}
         value={text}
         onChangeText={onChangeText}
-        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
