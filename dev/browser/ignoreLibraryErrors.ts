@@ -4,6 +4,9 @@ const IGNORED_ERRORS = [
   /^BackHandler is not supported on web/,
   // react-native-svg hyphenates the origin that react-native-circular-progress sets.
   /^Invalid DOM property.* transform-origin /,
+  // react-native-body-highlighter sets `onPress` and `accessible` on SVG elements.
+  /^Unknown event handler property.* on(StartShouldSetResponder|Responder(Grant|Move|Release|Terminate|TerminationRequest))$/,
+  /^Received .* for a non-boolean attribute.* accessible$/s,
 ];
 
 /** Takes the place of `LogBox.ignoreLogs`, which does nothing in a browser. */
