@@ -2,28 +2,32 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../src/components/Button';
 import { Caption } from '../../src/components/Caption';
 import { Section } from '../../src/components/Section';
-import { openDatabase } from '../../src/database/database';
+import { openDatabase, type Queryable } from '../../src/database/database';
+import { insertLargeDataSet } from '../sampleData/insertLargeDataSet';
 import { insertSampleData } from '../sampleData/insertSampleData';
 import type { PanelProps } from './panelProps';
 
 const SAMPLE_SIZE = { workoutCount: 4, setLogCount: 1628 };
 
-export function SampleDataSection({
+interface LoadButtonProps extends PanelProps {
+  label: string;
+  insertData: (transaction: Queryable, now: number) => Promise<unknown>;
+}
+
+function LoadButton({
+  label,
+  insertData,
   services,
   onRestartApp,
-}: PanelProps): ReactElement {
+}: LoadButtonProps): ReactElement {
   const [isLoading, setIsLoading] = useState(false);
 
-  async function loadSampleData(): Promise<void> {
+  async function loadData(): Promise<void> {
     setIsLoading(true);
     try {
       const database = await openDatabase(await services.openSqlConnection());
       await database.runTransaction(transaction =>
-        insertSampleData(transaction, {
-          ...SAMPLE_SIZE,
-          now: services.clock.now(),
-          seed: services.random.createSeed(),
-        }),
+        insertData(transaction, services.clock.now()),
       );
       onRestartApp();
     } finally {
@@ -32,14 +36,39 @@ export function SampleDataSection({
   }
 
   return (
+    <Button
+      isCompact
+      variant="secondary"
+      label={label}
+      isBusy={isLoading}
+      onPress={loadData}
+    />
+  );
+}
+
+export function SampleDataSection(props: PanelProps): ReactElement {
+  return (
     <Section title="Sample data">
       <Caption>Adds four workouts and four months of sessions.</Caption>
-      <Button
-        isCompact
-        variant="secondary"
+      <LoadButton
+        {...props}
         label="Load sample history"
-        isBusy={isLoading}
-        onPress={loadSampleData}
+        insertData={(transaction, now) =>
+          insertSampleData(transaction, {
+            ...SAMPLE_SIZE,
+            now,
+            seed: props.services.random.createSeed(),
+          })
+        }
+      />
+      <Caption>
+        Adds 500 workouts and 200,000 sets, and fills the library up to 3,400
+        exercises. It can be loaded only once.
+      </Caption>
+      <LoadButton
+        {...props}
+        label="Load large data set"
+        insertData={insertLargeDataSet}
       />
     </Section>
   );
