@@ -186,6 +186,7 @@ test.each([
     'sessions[1].sets[0][3]',
     backup => (backup.sessions[1].sets[0][WEIGHT_INDEX] = 1001),
   ],
+  ['sessions[0].sets[0]', backup => backup.sessions[0].sets[0].push(1)],
   ['sessions[0].state', backup => (backup.sessions[0].state = 'running')],
   ['workouts[0].blocks', backup => (backup.workouts[0].blocks = [])],
   ['exportedAt', backup => (backup.exportedAt = 9e15)],

@@ -24,7 +24,7 @@ const timestampSchema = z.int().min(-8.64e15).max(8.64e15);
 const photoFileNameSchema = z.string().regex(/^[^./\\][^/\\]*$/);
 
 /** A tuple, since field names would nearly double the size of a long history. */
-const backupSetSchema = z.tuple([
+export const backupSetSchema = z.tuple([
   setLogSchema.shape.exerciseId,
   setLogSchema.shape.completedAt,
   setLogSchema.shape.reps.unwrap(),

@@ -10,6 +10,7 @@ import {
 import { BackupError } from '../models/BackupError';
 import { processInChunks, type ProgressReporter } from './progress';
 import { assertIntegrity } from './references';
+import { createSessionValidator } from './sessionValidator';
 
 /** Leaves the sessions to be validated in chunks. */
 const outlineSchema = backupSchema.extend({ sessions: z.array(z.unknown()) });
@@ -28,13 +29,6 @@ function parseValue<Value>(
   return result.data;
 }
 
-/** Parses only to name an invalid field, since parsing copies every set. */
-function validateSession(session: unknown, index: number): BackupSession {
-  return z.validate(backupSessionSchema, session)
-    ? session
-    : parseValue(backupSessionSchema, session, ['sessions', index]);
-}
-
 export async function validateBackup(
   json: unknown,
   reportProgress: ProgressReporter,
@@ -48,10 +42,17 @@ export async function validateBackup(
   }
 
   const outline = parseValue(outlineSchema, json);
+  const isValidSession = createSessionValidator();
   const sessions: BackupSession[] = [];
   await processInChunks(outline.sessions, reportProgress, chunk => {
     for (const session of chunk) {
-      sessions.push(validateSession(session, sessions.length));
+      // Parsing names the invalid field.
+      const path = ['sessions', sessions.length];
+      sessions.push(
+        isValidSession(session)
+          ? session
+          : parseValue(backupSessionSchema, session, path),
+      );
     }
   });
   const backup = { ...outline, sessions };
