@@ -6,7 +6,7 @@ import type { Prop } from './types';
 
 interface MedicineBallOptions {
   center?: Anchor;
-  radiusCm?: number;
+  radiusCm: number;
 }
 
 interface StabilityBallOptions {
@@ -16,8 +16,8 @@ interface StabilityBallOptions {
 
 export function createMedicineBall({
   center = 'hands',
-  radiusCm = 11,
-}: MedicineBallOptions = {}): Prop {
+  radiusCm,
+}: MedicineBallOptions): Prop {
   return skeleton => [
     createPart(
       'weight',

@@ -8,10 +8,10 @@ const PULL_UP_BAR = { halfWidthCm: 62, radiusCm: 1.8 };
 const BRACKET: BoxSize = { halfSizeCm: [2.6, 11, 2.6], roundingCm: 1.5 };
 const BRACKET_OFFSET_CM = { x: 58, y: 6 };
 const DIP_BAR_RADIUS_CM = 2.1;
+const DIP_BAR_X_CM = 28;
 
 interface DipBarOptions {
   heightCm: number;
-  halfWidthCm?: number;
   halfLengthCm?: number;
 }
 
@@ -30,20 +30,19 @@ export function createPullUpBar({ heightCm }: { heightCm: number }): Prop {
   ];
 }
 
-/** Parallel bars along z; the grip target is [halfWidthCm, heightCm, 0]. */
+/** Parallel bars along z; the grip target is [DIP_BAR_X_CM, heightCm, 0]. */
 export function createDipBars({
   heightCm,
-  halfWidthCm = 28,
   halfLengthCm = 36,
 }: DipBarOptions): Prop {
   return () =>
     createMirroredTubes('pad', {
       radiusCm: DIP_BAR_RADIUS_CM,
       pathCm: [
-        [halfWidthCm, DIP_BAR_RADIUS_CM, -halfLengthCm],
-        [halfWidthCm, heightCm, -halfLengthCm],
-        [halfWidthCm, heightCm, halfLengthCm],
-        [halfWidthCm, DIP_BAR_RADIUS_CM, halfLengthCm],
+        [DIP_BAR_X_CM, DIP_BAR_RADIUS_CM, -halfLengthCm],
+        [DIP_BAR_X_CM, heightCm, -halfLengthCm],
+        [DIP_BAR_X_CM, heightCm, halfLengthCm],
+        [DIP_BAR_X_CM, DIP_BAR_RADIUS_CM, halfLengthCm],
       ],
     });
 }

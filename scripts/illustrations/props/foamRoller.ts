@@ -1,4 +1,4 @@
-import { X_AXIS, toVector, type Triple } from '../geometry/math';
+import { toVector, type Triple } from '../geometry/math';
 import { createCylinder } from '../geometry/primitives';
 import { createPart } from './components';
 import type { Prop } from './types';
@@ -9,17 +9,12 @@ const CORE = { radiusCm: 4, halfLengthCm: 25.2, roundingCm: 0.2 };
 interface FoamRollerOptions {
   /** y = 7.5 rests the roller on the floor. */
   centerCm: Triple;
-  axisDirection?: Triple;
 }
 
-export function createFoamRoller({
-  centerCm,
-  axisDirection = X_AXIS,
-}: FoamRollerOptions): Prop {
+export function createFoamRoller({ centerCm }: FoamRollerOptions): Prop {
   const center = toVector(centerCm);
-  const axis = toVector(axisDirection).normalize();
   return () => [
-    createPart('accent', createCylinder(center, FOAM, axis)),
-    createPart('mat', createCylinder(center, CORE, axis)),
+    createPart('accent', createCylinder(center, FOAM)),
+    createPart('mat', createCylinder(center, CORE)),
   ];
 }

@@ -1,12 +1,16 @@
 // Arrows that show a circular or small movement, which key poses alone cannot.
-import { MathUtils, Vector3 } from 'three';
+import { MathUtils, type Vector3 } from 'three';
 import { getDirection, toVector, type Triple } from '../geometry/math';
-import { createPolyline, type Shape } from '../geometry/primitives';
+import {
+  createCone,
+  createPolyline,
+  type ConeSize,
+} from '../geometry/primitives';
 import { createPart } from './components';
 import type { Prop } from './types';
 
 const SHAFT_RADIUS_CM = 0.9;
-const ARROWHEAD = { lengthCm: 7, baseRadiusCm: 3 };
+const ARROWHEAD: ConeSize = { lengthCm: 7, baseRadiusCm: 3, tipRadiusCm: 0 };
 const ARC_SEGMENT_COUNT = 24;
 
 interface ArrowOptions {
@@ -44,24 +48,9 @@ function createPathArrow(points: Vector3[]): Prop {
   const [previous, end] = points.slice(-2);
   return () => [
     createPart('accent', createPolyline(points, SHAFT_RADIUS_CM)),
-    createPart('accent', createArrowhead(end, getDirection(previous, end))),
+    createPart(
+      'accent',
+      createCone(end, ARROWHEAD, getDirection(previous, end)),
+    ),
   ];
-}
-
-/** A cone with a flat base. */
-function createArrowhead(base: Vector3, axis: Vector3): Shape {
-  const { lengthCm, baseRadiusCm } = ARROWHEAD;
-  const slantCm = Math.hypot(lengthCm, baseRadiusCm);
-  const offset = new Vector3();
-  return {
-    center: base,
-    boundingRadiusCm: lengthCm,
-    getDistance(point) {
-      const axialCm = offset.subVectors(point, base).dot(axis);
-      const radialCm = offset.addScaledVector(axis, -axialCm).length();
-      const sideCm =
-        (radialCm * lengthCm + (axialCm - lengthCm) * baseRadiusCm) / slantCm;
-      return Math.max(sideCm, -axialCm, axialCm - lengthCm);
-    },
-  };
 }

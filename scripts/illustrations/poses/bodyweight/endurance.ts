@@ -1,5 +1,5 @@
 import type { Highlight, Pose, PosedExercise } from '../../pose/types';
-import { createCone } from '../../props/cone';
+import { createMarkerCone } from '../../props/markerCone';
 import {
   createBackpack,
   createSlope,
@@ -86,7 +86,7 @@ export const ENDURANCE_POSES: PosedExercise[] = [
     basePose: 'running',
     camera: { yawDeg: 70, pitchDeg: 8 },
     primaryMuscles: STRIDE_MUSCLES,
-    props: [createCone([-20, 0, -84]), createCone([-20, 0, 108])],
+    props: [createMarkerCone([-20, 0, -84]), createMarkerCone([-20, 0, 108])],
     keyPoses: [
       SPRINT,
       {

@@ -2,7 +2,7 @@
 import type { LegPose, Pose } from '../../pose/types';
 import { REAR_FOOT, createOpenArm } from './limbs';
 
-export const SQUAT_FEET: LegPose = { targetCm: [21, 0, 12], toeOutDeg: 15 };
+const SQUAT_FEET: LegPose = { targetCm: [21, 0, 12], toeOutDeg: 15 };
 
 export const SQUAT_STANCE: Pose = { legs: { ...SQUAT_FEET, bendDeg: 4 } };
 
