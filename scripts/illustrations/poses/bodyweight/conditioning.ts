@@ -1,13 +1,14 @@
+import { LEFT, RIGHT, type Side } from '../../geometry/math';
 import type { ArmPose, Pose, PosedExercise } from '../../pose/types';
 import { createBattleRopes } from '../../props/battleRopes';
 import { createArrow } from '../../props/motionArrows';
+import type { Prop } from '../../props/types';
 import {
   FISTS_AT_CHEEKS,
   HANDS_BEHIND_HEAD,
   REAR_FOOT,
   createArm,
   createLeg,
-  createOpenArm,
 } from './limbs';
 import { SIDESTEP_MAT, STANDING_MAT } from './mats';
 import { QUARTER_SQUAT } from './stances';
@@ -30,6 +31,14 @@ const ON_LEFT_FOREFOOT: Pose = {
   leftLeg: { ...ON_LEFT_FOOT.leftLeg, heelLiftDeg: 32, bendDeg: 14 },
 };
 
+const FRONT_KICK: Pose = {
+  pelvisCm: [0, 93, 4],
+  pitchDeg: -16,
+  headPitchDeg: 14,
+  leftLeg: { ...ON_LEFT_FOOT.leftLeg, bendDeg: 18 },
+  rightLeg: createLeg(106, 100, 25),
+};
+
 const STEP_JACK_TAP: Pose = {
   pelvisCm: [3, 89, -3],
   pitchDeg: 6,
@@ -50,6 +59,19 @@ const SIDE_TAP: Pose = {
   rightArm: { upperDirection: [0.8, -1, 0], lowerDirection: [1, -0.2, 0.4] },
   leftArm: { upperDirection: [0, -1, 0.5], lowerDirection: [-1, 0.1, 0.5] },
 };
+
+const RIGHT_FOOT_LIFTED: Pose = {
+  leftLeg: { targetCm: [30, 0, 10], heelLiftDeg: 24 },
+  rightLeg: { targetCm: [30, 11, 10], heelLiftDeg: 28 },
+};
+
+function createFootArrows(liftedSide: Side): Prop[] {
+  const x = 50 * liftedSide;
+  return [
+    createArrow({ startCm: [x, 8, 10], endCm: [x, 28, 10] }),
+    createArrow({ startCm: [-x, 35, 10], endCm: [-x, 15, 10] }),
+  ];
+}
 
 export const CONDITIONING_POSES: PosedExercise[] = [
   {
@@ -136,23 +158,24 @@ export const CONDITIONING_POSES: PosedExercise[] = [
   {
     slug: 'fast-feet',
     basePose: 'running',
-    camera: { yawDeg: 32 },
+    camera: { yawDeg: 24 },
     primaryMuscles: ['calves', 'quads'],
     props: [STANDING_MAT],
     sharedPose: {
       ...QUARTER_SQUAT,
-      pelvisCm: [0, 82, -12],
-      arms: createOpenArm(8, 105),
+      pelvisCm: [0, 80, -14],
+      pitchDeg: 30,
+      arms: createArm(8, 115),
     },
-    keyPoses: alternateSides({
-      leftLeg: { targetCm: [30, 0, 10], heelLiftDeg: 24 },
-      rightLeg: { targetCm: [30, 13, 10], heelLiftDeg: 28 },
-    }),
+    keyPoses: [
+      { ...RIGHT_FOOT_LIFTED, props: createFootArrows(RIGHT) },
+      { ...swapSides(RIGHT_FOOT_LIFTED), props: createFootArrows(LEFT) },
+    ],
   },
   {
     slug: 'side-step-touch',
     basePose: 'standing',
-    camera: { yawDeg: 22, pitchDeg: 8 },
+    camera: { yawDeg: 10, pitchDeg: 8 },
     primaryMuscles: ['abductors', 'hipFlexors', 'calves'],
     props: [SIDESTEP_MAT],
     keyPoses: [
@@ -167,7 +190,10 @@ export const CONDITIONING_POSES: PosedExercise[] = [
           lowerDirection: [0.4, -0.6, 0.7],
         },
       },
-      swapSides(SIDE_TAP),
+      {
+        ...swapSides(SIDE_TAP),
+        props: [createArrow({ startCm: [-40, 14, 10], endCm: [0, 14, 10] })],
+      },
     ],
     thumbnailPoseIndex: 1,
   },
@@ -212,7 +238,7 @@ export const CONDITIONING_POSES: PosedExercise[] = [
   {
     slug: 'standing-cross-body-crunch',
     basePose: 'standing',
-    camera: { yawDeg: 54, pitchDeg: 2 },
+    camera: { yawDeg: -36, pitchDeg: 2 },
     primaryMuscles: ['abs', 'obliques'],
     sharedPose: { arms: HANDS_BEHIND_HEAD },
     keyPoses: [
@@ -220,13 +246,14 @@ export const CONDITIONING_POSES: PosedExercise[] = [
       {
         ...ON_LEFT_FOOT,
         pelvisCm: [0, 94, -8],
-        spineFlexionDeg: 36,
-        headPitchDeg: -10,
-        spineTwistDeg: -48,
-        leftArm: { poleDirection: [0.6, -0.6, 1] },
+        spineFlexionDeg: 48,
+        spineSideBendDeg: -8,
+        spineTwistDeg: -42,
+        headPitchDeg: -16,
+        leftArm: { poleDirection: [0.25, -0.8, 1] },
         rightLeg: {
-          upperDirection: [-0.1, 0.55, 1],
-          lowerDirection: [0.25, -1, -0.1],
+          upperDirection: [-0.1, 0.48, 0.88],
+          lowerDirection: [0.2, -1, -0.2],
           plantarFlexionDeg: 30,
         },
       },
@@ -235,18 +262,24 @@ export const CONDITIONING_POSES: PosedExercise[] = [
   {
     slug: 'alternating-front-kick',
     basePose: 'standing',
-    camera: { yawDeg: 64 },
-    primaryMuscles: ['quads', 'hipFlexors'],
-    sharedPose: { ...ON_LEFT_FOOT, arms: FISTS_AT_CHEEKS },
+    camera: { yawDeg: 56, pitchDeg: 10 },
+    primaryMuscles: [
+      { muscle: 'quads', side: 'right' },
+      { muscle: 'hipFlexors', side: 'right' },
+    ],
+    sharedPose: { arms: FISTS_AT_CHEEKS },
     keyPoses: [
-      { pitchDeg: -3, rightLeg: createLeg(98, -12) },
+      { ...ON_LEFT_FOOT, pitchDeg: -3, rightLeg: createLeg(104, -8) },
+      FRONT_KICK,
       {
-        pelvisCm: [0, 94, 4],
-        pitchDeg: -16,
-        headPitchDeg: 14,
-        rightLeg: createLeg(94, 90, 20),
+        ...swapSides(FRONT_KICK),
+        primaryMuscles: [
+          { muscle: 'quads', side: 'left' },
+          { muscle: 'hipFlexors', side: 'left' },
+        ],
       },
     ],
+    thumbnailPoseIndex: 1,
   },
   {
     slug: 'standing-knee-drive',

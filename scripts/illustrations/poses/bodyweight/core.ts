@@ -68,7 +68,7 @@ export const CORE_POSES: PosedExercise[] = [
   {
     slug: 'bicycle-crunch',
     basePose: 'supine',
-    camera: { yawDeg: 56, pitchDeg: 36 },
+    camera: { yawDeg: 80, pitchDeg: 18 },
     primaryMuscles: ['abs', 'obliques'],
     props: [SUPINE_MAT],
     sharedPose: { spineFlexionDeg: 48, arms: HANDS_BEHIND_HEAD },

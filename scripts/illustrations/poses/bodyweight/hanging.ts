@@ -123,7 +123,7 @@ export const HANGING_POSES: PosedExercise[] = [
   {
     slug: 'muscle-up',
     basePose: 'hanging',
-    camera: { yawDeg: 132, pitchDeg: 3 },
+    camera: { yawDeg: 150, pitchDeg: 8 },
     primaryMuscles: ['lats', 'triceps'],
     props: [createPullUpBar({ heightCm: MUSCLE_UP_BAR_HEIGHT_CM })],
     sharedPose: {

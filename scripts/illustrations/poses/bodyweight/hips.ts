@@ -2,6 +2,7 @@ import type { Highlight, Pose, PosedExercise } from '../../pose/types';
 import { createAnkleAnchor } from '../../props/ankleAnchor';
 import { createStabilityBall } from '../../props/balls';
 import { createChair } from '../../props/chair';
+import { createArrow } from '../../props/motionArrows';
 import { moveProp } from '../../props/moveProp';
 import { createMat } from '../../props/surroundings';
 import {
@@ -50,9 +51,8 @@ export const HIP_POSES: PosedExercise[] = [
   {
     slug: 'clamshell',
     basePose: 'sideLying',
-    camera: { yawDeg: 10, pitchDeg: 28 },
-    // The open knees read only from the front, where the thigh hides LEFT_HIP.
-    primaryMuscles: [...LEFT_HIP, { muscle: 'hipFlexors', side: 'left' }],
+    camera: { yawDeg: 198, pitchDeg: 20 },
+    primaryMuscles: LEFT_HIP,
     props: [SIDE_LYING_MAT],
     sharedPose: {
       spineSideBendDeg: -54,
@@ -80,10 +80,11 @@ export const HIP_POSES: PosedExercise[] = [
         },
       },
       {
+        props: [createArrow({ startCm: [46, 50, 14], endCm: [46, 66, 8] })],
         leftLeg: {
           space: 'local',
-          upperDirection: [0.5, -0.78, 0.37],
-          lowerDirection: [-0.74, -0.53, -0.38],
+          upperDirection: [0.54, -0.79, 0.29],
+          lowerDirection: [-0.8, -0.51, -0.3],
           plantarFlexionDeg: 20,
         },
       },

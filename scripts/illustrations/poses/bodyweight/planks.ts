@@ -111,7 +111,7 @@ export const PLANK_POSES: PosedExercise[] = [
   {
     slug: 'plank-jack',
     basePose: 'prone',
-    camera: { yawDeg: 124, pitchDeg: 24 },
+    camera: { yawDeg: 143, pitchDeg: 13 },
     primaryMuscles: ['abs', 'obliques'],
     props: [createMat({ startZCm: -92, endZCm: 70, halfWidthCm: 58 })],
     sharedPose: HIGH_PLANK,
@@ -161,9 +161,9 @@ export const PLANK_POSES: PosedExercise[] = [
   {
     slug: 'ab-wheel-rollout',
     basePose: 'kneeling',
-    camera: { yawDeg: 52, pitchDeg: 10 },
+    camera: { yawDeg: 46, pitchDeg: 5 },
     primaryMuscles: ['abs', 'obliques'],
-    props: [createAbWheel(), createMat({ startZCm: -64, endZCm: 140 })],
+    props: [createAbWheel(), createMat({ startZCm: -64, endZCm: 138 })],
     sharedPose: {
       arms: { thumbDirection: [-1, 0, 0], poleDirection: [0.5, -0.5, -1] },
     },
@@ -175,10 +175,11 @@ export const PLANK_POSES: PosedExercise[] = [
         arms: { targetCm: [12, 11, 52] },
       },
       {
-        ...createKneelingLean(58),
-        pitchDeg: 68,
-        spineFlexionDeg: 10,
-        arms: { targetCm: [12, 11, 138] },
+        ...createKneelingLean(50),
+        pitchDeg: 62,
+        spineFlexionDeg: 14,
+        headPitchDeg: -8,
+        arms: { targetCm: [13, 11, 126] },
       },
     ],
   },

@@ -1,5 +1,6 @@
 import type { PosedExercise } from '../../pose/types';
 import { createDoorway } from '../../props/doorway';
+import { createArcArrow, createArrow } from '../../props/motionArrows';
 import { moveProp } from '../../props/moveProp';
 import { createWall } from '../../props/surroundings';
 import { addHandContacts, createBoneAnchor } from './handContacts';
@@ -33,9 +34,17 @@ export const ARM_STRETCH_POSES: PosedExercise[] = [
     {
       slug: 'sleeper-stretch',
       basePose: 'sideLying',
-      camera: { yawDeg: 44, pitchDeg: 30 },
+      camera: { yawDeg: 24, pitchDeg: 28 },
       primaryMuscles: [{ muscle: 'shoulders', side: 'right' }],
-      props: SIDE_LYING_PROPS,
+      props: [
+        ...SIDE_LYING_PROPS,
+        createArcArrow({
+          centerCm: [-38, 4, 46],
+          startOffsetCm: [22, 26, 0],
+          quarterOffsetCm: [26, -22, 0],
+          sweepDeg: 32,
+        }),
+      ],
       keyPoses: [
         {
           ...SIDE_LYING_WITH_BENT_KNEES,
@@ -171,7 +180,8 @@ export const ARM_STRETCH_POSES: PosedExercise[] = [
     {
       slug: 'wrist-extensor-stretch',
       basePose: 'standing',
-      camera: { yawDeg: -62, pitchDeg: 6, cropBelowCm: 94 },
+      camera: { yawDeg: -80, pitchDeg: 10, cropBelowCm: 94 },
+      props: [createArrow({ startCm: [2, 130, 78], endCm: [2, 130, 66] })],
       primaryMuscles: [{ muscle: 'forearms', side: 'left' }],
       keyPoses: [
         {

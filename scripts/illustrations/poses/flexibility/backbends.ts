@@ -8,7 +8,7 @@ export const BACKBEND_POSES: PosedExercise[] = [
   {
     slug: 'cobra-pose',
     basePose: 'kneeling',
-    camera: { yawDeg: 98, pitchDeg: 14 },
+    camera: { yawDeg: 118, pitchDeg: 20 },
     primaryMuscles: ['lowerBack', 'lats', 'abs', 'obliques'],
     props: [createMat({ startZCm: -112, endZCm: 60 })],
     keyPoses: [

@@ -8,7 +8,7 @@ export const FLOOR_YOGA_POSES: PosedExercise[] = [
     slug: 'childs-pose',
     basePose: 'kneeling',
     camera: { yawDeg: 80, pitchDeg: 22 },
-    primaryMuscles: ['lats', 'lowerBack', 'glutes'],
+    primaryMuscles: ['lats', 'lowerBack', 'glutes', 'abductors'],
     props: [createMat({ startZCm: -32, endZCm: 120 })],
     keyPoses: [
       {
@@ -31,31 +31,26 @@ export const FLOOR_YOGA_POSES: PosedExercise[] = [
   {
     slug: 'pigeon-pose',
     basePose: 'kneeling',
-    camera: { yawDeg: 63, pitchDeg: 18 },
+    camera: { yawDeg: 62, pitchDeg: 22 },
     primaryMuscles: [
       { muscle: 'glutes', side: 'right' },
       { muscle: 'abductors', side: 'right' },
       { muscle: 'hipFlexors', side: 'left' },
     ],
-    props: [createMat({ startZCm: -110, endZCm: 52, halfWidthCm: 52 })],
+    props: [createMat({ startZCm: -110, endZCm: 72, halfWidthCm: 40 })],
     keyPoses: [
       {
         pelvisCm: [0, 16, 0],
-        pitchDeg: 32,
-        spineFlexionDeg: -38,
-        headPitchDeg: -4,
+        pitchDeg: 50,
+        spineFlexionDeg: -26,
+        headPitchDeg: -18,
         rightLeg: {
-          upperDirection: [0.26, -0.23, 0.94],
-          lowerDirection: [-0.97, -0.02, -0.24],
+          upperDirection: [0.56, -0.23, 0.8],
+          lowerDirection: [-1, -0.02, -0.04],
           plantarFlexionDeg: 45,
         },
         leftLeg: { ...KNEELING_SHIN, upperDirection: [-0.05, -0.24, -1] },
-        arms: {
-          targetCm: [42, 11, -7],
-          handShape: 'open',
-          fingerDirection: [0.5, -0.66, 0.55],
-          thumbDirection: [-1, 0, 1],
-        },
+        arms: { targetCm: [22, 0, 52], handShape: 'flat' },
       },
     ],
   },

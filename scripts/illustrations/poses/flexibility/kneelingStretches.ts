@@ -97,7 +97,7 @@ export const KNEELING_STRETCH_POSES: PosedExercise[] = [
   {
     slug: 'frog-stretch',
     basePose: 'kneeling',
-    camera: { yawDeg: 10, pitchDeg: 38 },
+    camera: { yawDeg: 146, pitchDeg: 15 },
     primaryMuscles: ['adductors', 'hipFlexors'],
     props: [createMat({ startZCm: -54, endZCm: 92, halfWidthCm: 70 })],
     keyPoses: [

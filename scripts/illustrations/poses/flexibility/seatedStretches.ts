@@ -150,7 +150,7 @@ export const SEATED_STRETCH_POSES: PosedExercise[] = [
   {
     slug: 'ankle-pumps',
     basePose: 'seated',
-    camera: { yawDeg: 88, pitchDeg: 4 },
+    camera: { yawDeg: 76, pitchDeg: 8 },
     primaryMuscles: ['calves', 'tibialis'],
     props: [
       createMat({ startZCm: -50, endZCm: 116 }),
@@ -172,7 +172,7 @@ export const SEATED_STRETCH_POSES: PosedExercise[] = [
         legs: { plantarFlexionDeg: -24 },
         props: [
           createArcArrow({
-            centerCm: [-10, 15, 87],
+            centerCm: [0, 17, 89],
             startOffsetCm: [0, 20, 20],
             quarterOffsetCm: [0, 20, -20],
             sweepDeg: 55,
@@ -183,7 +183,7 @@ export const SEATED_STRETCH_POSES: PosedExercise[] = [
         legs: { plantarFlexionDeg: 52 },
         props: [
           createArcArrow({
-            centerCm: [-10, 15, 87],
+            centerCm: [0, 19, 89],
             startOffsetCm: [0, 28, 0],
             quarterOffsetCm: [0, 0, 28],
             sweepDeg: 55,
@@ -191,5 +191,6 @@ export const SEATED_STRETCH_POSES: PosedExercise[] = [
         ],
       },
     ],
+    thumbnailPoseIndex: 0,
   },
 ];

@@ -9,17 +9,17 @@ export const SHOULDER_MOBILITY_POSES: PosedExercise[] = [
   {
     slug: 'arm-circles',
     basePose: 'standing',
-    camera: { yawDeg: 32, cropBelowCm: 66 },
+    camera: { yawDeg: 40, pitchDeg: 6, cropBelowCm: 58 },
     primaryMuscles: ['shoulders'],
     props: SIDES.map(side =>
       createArcArrow({
-        centerCm: [84 * side, 139, 0],
-        startOffsetCm: [0, 0, -22],
-        quarterOffsetCm: [0, 22, 0],
+        centerCm: [90 * side, 139, 0],
+        startOffsetCm: [0, 0, -24],
+        quarterOffsetCm: [0, 24, 0],
         sweepDeg: 300,
       }),
     ),
-    sharedPose: { arms: { handShape: 'open' } },
+    sharedPose: { arms: { handShape: 'open', thumbDirection: [0, 1, 0.6] } },
     keyPoses: [
       { arms: { upperDirection: [1, 0.16, 0] } },
       { arms: { upperDirection: [1, -0.16, 0] } },

@@ -57,7 +57,7 @@ export const SUPINE_STRETCH_POSES: PosedExercise[] = [
     {
       slug: 'figure-four-stretch',
       basePose: 'supine',
-      camera: { yawDeg: 48, pitchDeg: 26 },
+      camera: { yawDeg: 70, pitchDeg: 14 },
       primaryMuscles: [
         { muscle: 'glutes', side: 'right' },
         { muscle: 'abductors', side: 'right' },

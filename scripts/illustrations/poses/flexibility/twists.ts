@@ -117,7 +117,7 @@ export const TWIST_POSES: PosedExercise[] = [
   {
     slug: 'thread-the-needle',
     basePose: 'kneeling',
-    camera: { yawDeg: -30, pitchDeg: 22 },
+    camera: { yawDeg: 16, pitchDeg: 18 },
     primaryMuscles: ['traps', 'lats', { muscle: 'shoulders', side: 'right' }],
     props: [createMat({ startZCm: -68, endZCm: 84, halfWidthCm: 52 })],
     keyPoses: [

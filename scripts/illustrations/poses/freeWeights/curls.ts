@@ -42,7 +42,7 @@ export const CURL_POSES: PosedExercise[] = [
   {
     slug: 'barbell-biceps-curl',
     basePose: 'standing',
-    camera: { yawDeg: 32, pitchDeg: 10, cropBelowCm: 42 },
+    camera: { yawDeg: 40, pitchDeg: 20, cropBelowCm: 42 },
     primaryMuscles: ['biceps'],
     props: [LIGHT_BARBELL],
     sharedPose: { arms: UNDERHAND },

@@ -19,7 +19,7 @@ export const DEADLIFT_POSES: PosedExercise[] = [
     slug: 'deadlift',
     basePose: 'standing',
     camera: { yawDeg: 126, pitchDeg: 5 },
-    primaryMuscles: ['lowerBack', 'glutes', 'hamstrings'],
+    primaryMuscles: ['lowerBack', 'lats', 'traps', 'hamstrings'],
     props: [HEAVY_BARBELL],
     keyPoses: [
       {

@@ -86,7 +86,7 @@ export const HINGE_POSES: PosedExercise[] = [
   {
     slug: 'barbell-hip-thrust',
     basePose: 'supine',
-    camera: { yawDeg: 57, pitchDeg: 13 },
+    camera: { yawDeg: 112, pitchDeg: -2 },
     primaryMuscles: ['glutes'],
     props: [
       MEDIUM_BARBELL,

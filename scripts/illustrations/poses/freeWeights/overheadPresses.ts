@@ -1,7 +1,8 @@
+import { SIDES } from '../../geometry/math';
 import type { ArmPose, Pose, PosedExercise } from '../../pose/types';
-import { createBarbell } from '../../props/barbell';
 import { createSeat } from '../../props/benches';
 import { createDumbbells } from '../../props/dumbbells';
+import { createArcArrow, createArrow } from '../../props/motionArrows';
 import {
   MEDIUM_BARBELL,
   OVERHEAD_KETTLEBELL,
@@ -75,49 +76,69 @@ export const OVERHEAD_PRESS_POSES: PosedExercise[] = [
   {
     slug: 'arnold-press',
     basePose: 'standing',
-    camera: { yawDeg: 30, cropBelowCm: 76 },
+    camera: { yawDeg: 18, pitchDeg: 10, cropBelowCm: 76 },
     primaryMuscles: ['shoulders'],
     props: [createDumbbells()],
     keyPoses: [
       {
         arms: {
           ...UNDERHAND,
-          upperDirection: [-0.02, -1, 0.75],
-          lowerDirection: [-0.03, 1, 0.12],
+          upperDirection: [-0.08, -0.8, 0.6],
+          lowerDirection: [0, 1, 0.06],
         },
       },
       {
         arms: {
           upperDirection: [0.85, -0.1, 0.55],
           lowerDirection: [0, 1, 0],
-          thumbDirection: [-0.5, 0, -1],
+          thumbDirection: [-0.9, 0, -0.7],
         },
+        props: SIDES.map(side =>
+          createArcArrow({
+            centerCm: [44 * side, 186, 16],
+            startOffsetCm: [-14 * side, 0, 0],
+            quarterOffsetCm: [0, -3, 14],
+            sweepDeg: 215,
+          }),
+        ),
       },
       { arms: DUMBBELLS_OVERHEAD },
     ],
-    thumbnailPoseIndex: 0,
+    thumbnailPoseIndex: 1,
   },
   {
     slug: 'push-press',
     basePose: 'standing',
-    camera: { yawDeg: 42, pitchDeg: 10 },
+    camera: { yawDeg: 34, pitchDeg: 10 },
     primaryMuscles: ['shoulders'],
-    props: [createBarbell()],
+    props: [MEDIUM_BARBELL],
     keyPoses: [
       {
         pelvisCm: [0, 81, -6],
         legs: HIP_WIDTH_FEET,
         arms: PRESS_RACK,
+        props: [createArrow({ startCm: [-48, 90, 0], endCm: [-48, 60, 0] })],
+      },
+      {
+        pelvisCm: [0, 97, 0],
+        headPitchDeg: -10,
+        legs: { ...HIP_WIDTH_FEET, heelLiftDeg: 24, bendDeg: 22 },
+        arms: {
+          ...PRESS_RACK,
+          targetCm: [30, 36, 12],
+          poleDirection: [1, -0.6, 0.5],
+        },
+        props: [createArrow({ startCm: [-48, 55, 0], endCm: [-48, 105, 0] })],
       },
       { arms: BARBELL_OVERHEAD },
     ],
-    thumbnailPoseIndex: 0,
+    thumbnailPoseIndex: 1,
   },
   {
     slug: 'kettlebell-overhead-press',
     basePose: 'standing',
-    camera: { yawDeg: -6, pitchDeg: 6, cropBelowCm: 66 },
-    primaryMuscles: ['shoulders'],
+    camera: { yawDeg: 20, pitchDeg: 10, cropBelowCm: 66 },
+    primaryMuscles: [{ muscle: 'shoulders', side: 'right' }],
     sharedPose: { leftArm: HAND_ON_HIP },
     keyPoses: [
       { rightArm: KETTLEBELL_RACK, props: [RACKED_KETTLEBELL] },

@@ -50,7 +50,7 @@ export const SHOULDER_POSES: PosedExercise[] = [
   {
     slug: 'dumbbell-reverse-fly',
     basePose: 'standing',
-    camera: { yawDeg: 38, pitchDeg: 22 },
+    camera: { yawDeg: 20, pitchDeg: 14 },
     primaryMuscles: ['shoulders'],
     props: [createDumbbells()],
     sharedPose: {

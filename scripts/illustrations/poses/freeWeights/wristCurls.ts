@@ -1,6 +1,8 @@
+import { SIDES } from '../../geometry/math';
 import type { PosedExercise } from '../../pose/types';
 import { createSeat } from '../../props/benches';
 import { createDumbbells } from '../../props/dumbbells';
+import { createArcArrow } from '../../props/motionArrows';
 import { LIGHT_BARBELL } from './equipment';
 import { OVERHAND, UNDERHAND } from './grips';
 
@@ -9,7 +11,7 @@ export const WRIST_CURL_POSES: PosedExercise[] = [
   {
     slug: 'wrist-curl',
     basePose: 'seated',
-    camera: { yawDeg: 68, pitchDeg: 24 },
+    camera: { yawDeg: 58, pitchDeg: 16 },
     primaryMuscles: ['forearms'],
     props: [createDumbbells(), createSeat()],
     sharedPose: {
@@ -23,7 +25,17 @@ export const WRIST_CURL_POSES: PosedExercise[] = [
       },
     },
     keyPoses: [
-      { arms: { knuckleDirection: [0, -1, 0.45] } },
+      {
+        arms: { knuckleDirection: [0, -1, 0.45] },
+        props: [
+          createArcArrow({
+            centerCm: [30, 62, 58],
+            startOffsetCm: [0, -17, 17],
+            quarterOffsetCm: [0, 17, 17],
+            sweepDeg: 85,
+          }),
+        ],
+      },
       { arms: { knuckleDirection: [0, 1, 0.45] } },
     ],
     waivedChecks: ['jointTravelCm'],
@@ -38,7 +50,17 @@ export const WRIST_CURL_POSES: PosedExercise[] = [
     sharedPose: { arms: { ...OVERHAND, upperDirection: [0.08, -1, -0.27] } },
     keyPoses: [
       { arms: { knuckleDirection: [0, -1, 0.1] } },
-      { arms: { knuckleDirection: [0, 0.25, -1] } },
+      {
+        arms: { knuckleDirection: [0, 0.25, -1] },
+        props: SIDES.map(side =>
+          createArcArrow({
+            centerCm: [38 * side, 84, -15],
+            startOffsetCm: [0, -22, 0],
+            quarterOffsetCm: [0, 0, -22],
+            sweepDeg: 110,
+          }),
+        ),
+      },
     ],
     waivedChecks: ['jointTravelCm', 'barMidfootOffsetCm'],
   },

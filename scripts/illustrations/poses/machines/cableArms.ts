@@ -5,6 +5,7 @@ import {
   createHandleAttachment,
 } from '../../props/machines/cableAttachments';
 import { createCableColumn } from '../../props/machines/cableStations';
+import { createArcArrow } from '../../props/motionArrows';
 
 const HAND_ON_HIP: ArmPose = {
   space: 'local',
@@ -144,7 +145,7 @@ export const CABLE_ARM_POSES: PosedExercise[] = [
   {
     slug: 'overhead-cable-triceps-extension',
     basePose: 'standing',
-    camera: { yawDeg: 54 },
+    camera: { yawDeg: 62 },
     primaryMuscles: ['triceps'],
     props: [
       createCableColumn({
@@ -166,6 +167,14 @@ export const CABLE_ARM_POSES: PosedExercise[] = [
           upperDirection: [0.05, 0.9, 0.45],
           lowerDirection: [-0.3, -0.1, -1],
         },
+        props: [
+          createArcArrow({
+            centerCm: [0, 152, 38],
+            startOffsetCm: [0, 30, -14],
+            quarterOffsetCm: [0, 14, 30],
+            sweepDeg: 85,
+          }),
+        ],
       },
       {
         arms: {

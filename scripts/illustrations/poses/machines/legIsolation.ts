@@ -15,6 +15,7 @@ import {
   createSeatedLegCurlMachine,
   createStandingLegCurlMachine,
 } from '../../props/machines/kneeMachines';
+import { createArcArrow } from '../../props/motionArrows';
 
 const RAISED_SEAT: Pose = {
   pelvisCm: [0, 64, 0],
@@ -52,16 +53,27 @@ export const LEG_ISOLATION_POSES: PosedExercise[] = [
   {
     slug: 'seated-leg-curl',
     basePose: 'seated',
-    camera: { yawDeg: 100, pitchDeg: -2 },
+    camera: { yawDeg: 76, pitchDeg: 0 },
     primaryMuscles: ['hamstrings'],
     props: [createSeatedLegCurlMachine()],
     sharedPose: RAISED_SEAT,
     keyPoses: [
-      { legs: { upperDirection: [0, 0.16, 1], lowerDirection: [0, 0, 1] } },
+      {
+        legs: { upperDirection: [0, 0.16, 1], lowerDirection: [0, 0, 1] },
+        props: [
+          createArcArrow({
+            centerCm: [-10, 70, 43],
+            startOffsetCm: [0, -22, 44],
+            quarterOffsetCm: [0, -44, -22],
+            sweepDeg: 38,
+          }),
+        ],
+      },
       {
         legs: { upperDirection: [0, 0.16, 1], lowerDirection: [0, -1, -0.25] },
       },
     ],
+    thumbnailPoseIndex: 0,
   },
   {
     slug: 'lying-leg-curl',
@@ -152,7 +164,7 @@ export const LEG_ISOLATION_POSES: PosedExercise[] = [
   {
     slug: 'machine-hip-thrust',
     basePose: 'supine',
-    camera: { yawDeg: 102, pitchDeg: 3 },
+    camera: { yawDeg: 76, pitchDeg: 8 },
     primaryMuscles: ['glutes'],
     props: [createHipThrustMachine()],
     sharedPose: {

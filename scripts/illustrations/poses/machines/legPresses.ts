@@ -4,6 +4,7 @@ import {
   createLegPress,
   createSeatedLegPress,
 } from '../../props/machines/legPress';
+import { createArrow } from '../../props/motionArrows';
 
 const RECLINED_SEAT: Pose = {
   pelvisCm: [0, 45, 0],
@@ -63,7 +64,12 @@ export const LEG_PRESS_POSES: PosedExercise[] = [
     sharedPose: RECLINED_SEAT,
     keyPoses: [
       { legs: { targetCm: [11, 101.5, 65.8], heelLiftDeg: -20 } },
-      { legs: { targetCm: [11, 109.5, 73.8], heelLiftDeg: 38 } },
+      {
+        legs: { targetCm: [11, 109.5, 73.8], heelLiftDeg: 38 },
+        props: [
+          createArrow({ startCm: [-20, 100, 26], endCm: [-20, 116, 42] }),
+        ],
+      },
     ],
   },
   {

@@ -2,7 +2,8 @@ import type { LegPose, Pose, PosedExercise } from '../../pose/types';
 import {
   ASSISTED_DIP_GRIP_CM,
   ASSISTED_PULL_UP_GRIP_CM,
-  createAssistedMachine,
+  createAssistedDipMachine,
+  createAssistedPullUpMachine,
   createCaptainsChair,
   createGluteHamDeveloper,
   createRomanChair,
@@ -30,9 +31,9 @@ export const STATION_POSES: PosedExercise[] = [
   {
     slug: 'assisted-dip',
     basePose: 'kneeling',
-    camera: { yawDeg: 74 },
+    camera: { yawDeg: 76, pitchDeg: 6 },
     primaryMuscles: ['triceps', 'chest'],
-    props: [createAssistedMachine()],
+    props: [createAssistedDipMachine()],
     sharedPose: {
       legs: KNEELING_ON_PAD,
       arms: {
@@ -42,16 +43,16 @@ export const STATION_POSES: PosedExercise[] = [
       },
     },
     keyPoses: [
-      { pelvisCm: [0, 125, -3], pitchDeg: 8 },
-      { pelvisCm: [0, 100, -4], pitchDeg: 22, headPitchDeg: -12 },
+      { pelvisCm: [0, 105, -3], pitchDeg: 8 },
+      { pelvisCm: [0, 80, -4], pitchDeg: 22, headPitchDeg: -12 },
     ],
   },
   {
     slug: 'assisted-pull-up',
     basePose: 'kneeling',
-    camera: { yawDeg: 140 },
+    camera: { yawDeg: 146, pitchDeg: 8 },
     primaryMuscles: ['lats'],
-    props: [createAssistedMachine()],
+    props: [createAssistedPullUpMachine()],
     sharedPose: {
       legs: KNEELING_ON_PAD,
       arms: {
@@ -61,8 +62,8 @@ export const STATION_POSES: PosedExercise[] = [
       },
     },
     keyPoses: [
-      { pelvisCm: [0, 108, -3] },
-      { pelvisCm: [0, 158, -4], pitchDeg: -6 },
+      { pelvisCm: [0, 82, -3] },
+      { pelvisCm: [0, 134, -4], pitchDeg: -6 },
     ],
   },
   {

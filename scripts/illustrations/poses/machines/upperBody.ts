@@ -10,6 +10,7 @@ import {
   createReversePecDeck,
   createRowMachine,
 } from '../../props/machines/torsoMachines';
+import { createArcArrow } from '../../props/motionArrows';
 
 export const UPPER_BODY_POSES: PosedExercise[] = [
   {
@@ -27,7 +28,7 @@ export const UPPER_BODY_POSES: PosedExercise[] = [
   {
     slug: 'incline-machine-chest-press',
     basePose: 'seated',
-    camera: { yawDeg: 56, pitchDeg: 12 },
+    camera: { yawDeg: 75, pitchDeg: 8 },
     primaryMuscles: ['chest', 'shoulders'],
     props: [createLeverPress({ pivotCm: [42, 156, -56] })],
     sharedPose: { pitchDeg: -32, arms: { thumbDirection: [-1, 0, 0] } },
@@ -135,7 +136,7 @@ export const UPPER_BODY_POSES: PosedExercise[] = [
   {
     slug: 'machine-triceps-extension',
     basePose: 'seated',
-    camera: { yawDeg: 100, pitchDeg: -3 },
+    camera: { yawDeg: 102, pitchDeg: -2 },
     primaryMuscles: ['triceps'],
     props: [createElbowMachine({ padLengthCm: 10 })],
     sharedPose: {
@@ -143,8 +144,23 @@ export const UPPER_BODY_POSES: PosedExercise[] = [
       arms: { thumbDirection: [-1, 0, 0], poleDirection: [0, -1, 0] },
     },
     keyPoses: [
-      { arms: { upperDirection: [0, -0.35, 1], lowerDirection: [0, 1, -0.1] } },
-      { arms: { upperDirection: [0, -0.35, 1], lowerDirection: [0, -0.3, 1] } },
+      {
+        arms: { upperDirection: [0, -0.5, 0.87], lowerDirection: [0, 1, 0.25] },
+        props: [
+          createArcArrow({
+            centerCm: [-30, 82, 27],
+            startOffsetCm: [0, 33, 20],
+            quarterOffsetCm: [0, -20, 33],
+            sweepDeg: 55,
+          }),
+        ],
+      },
+      {
+        arms: {
+          upperDirection: [0, -0.5, 0.87],
+          lowerDirection: [0, -0.5, 0.87],
+        },
+      },
     ],
     thumbnailPoseIndex: 0,
   },

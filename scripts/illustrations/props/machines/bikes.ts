@@ -6,7 +6,7 @@ import {
   toVector,
   type Triple,
 } from '../../geometry/math';
-import { createTorus } from '../../geometry/primitives';
+import { createCapsule, createTorus } from '../../geometry/primitives';
 import { getSoleFrame } from '../../skeleton/leg';
 import type { Skeleton } from '../../skeleton/skeleton';
 import {
@@ -31,8 +31,9 @@ const CRANK_CENTER_CM: Triple = [0, 30, 0];
 const SEAT_POST_TOP_CM: Triple = [0, 90, -27];
 const CRANK_OFFSET_X_CM = 6;
 const RIM_RADIUS_CM = 2;
-const ROAD_WHEEL = { radiusCm: 32, spokeCount: 12, spokeRadiusCm: 0.4 };
-const FAN = { radiusCm: 31, spokeCount: 10, spokeRadiusCm: 2.4 };
+const SPOKE_ROOT_RADIUS_CM = 0.4;
+const ROAD_WHEEL = { radiusCm: 32, spokeCount: 12, spokeTipRadiusCm: 0.4 };
+const FAN = { radiusCm: 31, spokeCount: 8, spokeTipRadiusCm: 6 };
 
 export function createStationaryBike(): Prop {
   const stemBase: Triple = [0, 84, 40];
@@ -111,15 +112,18 @@ export function createBicycle(): Prop {
 
 function createWheel(
   hubCm: Triple,
-  { radiusCm, spokeCount, spokeRadiusCm }: typeof FAN,
+  { radiusCm, spokeCount, spokeTipRadiusCm }: typeof FAN,
 ): PropPart[] {
   const hub = toVector(hubCm);
   const spokes = Array.from({ length: spokeCount }, (_, index) => {
     const angleRad = (2 * Math.PI * index) / spokeCount;
     const tip = new Vector3()
-      .setFromSphericalCoords(radiusCm - spokeRadiusCm, angleRad, 0)
+      .setFromSphericalCoords(radiusCm - spokeTipRadiusCm, angleRad, 0)
       .add(hub);
-    return createFrameTube([hub, tip], spokeRadiusCm);
+    return createPart(
+      'frame',
+      createCapsule(hub, tip, SPOKE_ROOT_RADIUS_CM, spokeTipRadiusCm),
+    );
   });
   return [
     createPart('pad', createTorus(hub, radiusCm, RIM_RADIUS_CM)),

@@ -22,35 +22,40 @@ import {
 } from './structure';
 import { createWeightStack } from './weightStack';
 
-export const ASSISTED_DIP_GRIP_CM: Triple = [28, 108, 6];
-export const ASSISTED_PULL_UP_GRIP_CM: Triple = [38, 216, 6];
+export const ASSISTED_DIP_GRIP_CM: Triple = [28, 88, 6];
+export const ASSISTED_PULL_UP_GRIP_CM: Triple = [38, 190, 6];
+const DIP_TOWER_HEIGHT_CM = 160;
 const HANDLE_RADIUS_CM = 1.9;
 const GLUTE_HAM_PAD = { radiusCm: 17, halfLengthCm: 22, roundingCm: 4 };
 
-export function createAssistedMachine(): Prop {
-  const [dipXCm, dipYCm] = ASSISTED_DIP_GRIP_CM;
-  const [, topYCm, barZCm] = ASSISTED_PULL_UP_GRIP_CM;
+export function createAssistedDipMachine(): Prop {
+  const [x, y] = ASSISTED_DIP_GRIP_CM;
+  return createAssistedMachine(DIP_TOWER_HEIGHT_CM, [
+    [0, y, 43],
+    [x, y, 38],
+    [x, y, -8],
+  ]);
+}
+
+export function createAssistedPullUpMachine(): Prop {
+  const [, y, z] = ASSISTED_PULL_UP_GRIP_CM;
+  return createAssistedMachine(y, [
+    [0, y, 43],
+    [24, y, z],
+    [52, y, z],
+  ]);
+}
+
+function createAssistedMachine(heightCm: number, handlePathCm: Triple[]): Prop {
   return ({ legs: [leg] }) => {
     const padYCm = leg.middle.y - 9;
     const carriage: Triple = [0, padYCm - 5, 43];
     return [
       ...createBase(0, 81),
-      ...createWeightStack({ offsetCm: [0, 0, 62], heightCm: topYCm }),
+      ...createWeightStack({ offsetCm: [0, 0, 62], heightCm }),
       ...createMirroredTubes('weight', {
         radiusCm: HANDLE_RADIUS_CM,
-        pathCm: [
-          [0, dipYCm, 43],
-          [dipXCm, dipYCm, 38],
-          [dipXCm, dipYCm, -4],
-        ],
-      }),
-      ...createMirroredTubes('weight', {
-        radiusCm: HANDLE_RADIUS_CM,
-        pathCm: [
-          [0, topYCm, 43],
-          [24, topYCm, barZCm],
-          [52, topYCm, barZCm],
-        ],
+        pathCm: handlePathCm,
       }),
       createPad({ centerCm: [0, padYCm, -10], halfSizeCm: [21, 4, 21] }),
       createLever([[0, padYCm - 5, -10], carriage]),

@@ -48,12 +48,12 @@ export function createSeatedLegCurlMachine(): Prop {
     );
     return [
       ...createSeatedStation(skeleton, 30),
-      ...createShinLever(leg, { surface: 'back', camXCm: -26 }),
+      ...createShinLever(leg, { surface: 'back', camXCm: 26 }),
       createRoller(thighRoller),
       createFrameTube([
         thighRoller,
-        thighRoller.clone().setX(-26),
-        leg.middle.clone().setX(-26),
+        thighRoller.clone().setX(26),
+        leg.middle.clone().setX(26),
       ]),
     ];
   };
