@@ -7,6 +7,7 @@ import {
   EXERCISE_TYPES,
   GENERATOR_STYLES,
 } from '../../src/exercises/models/categories';
+import { collectLocks } from '../../src/generator/utils/collectLocks';
 import { createDraftName } from '../../src/generator/utils/draftName';
 import { nameSchema } from '../../src/utils/textSchemas';
 import { blockTemplateSchema } from '../../src/workouts/models/block';
@@ -150,11 +151,8 @@ test('the same request gives the same blocks', () => {
 
 test('each locked exercise appears exactly once in the next draft', () => {
   assertForAnyDraft(({ blocks }, criteria, request) => {
-    const locks = blocks.map(({ phase, items: [item] }) => [
-      item.exerciseId,
-      { phase, values: item.sets[0] },
-    ]);
-    const locksByExerciseId = new Map(locks);
+    const lockedIds = blocks.map(block => block.items[0].exerciseId);
+    const locksByExerciseId = collectLocks(blocks, lockedIds);
     const nextIds = generateDraft(criteria, {
       ...request,
       seed: 0,

@@ -78,10 +78,10 @@ export function useWorkoutGenerator(): WorkoutGenerator | undefined {
       if (result.status === 'notEnoughExercises') {
         throw new UserFacingError(NOT_ENOUGH_EXERCISES_MESSAGE);
       }
-      const loggedSets = await listLatestWeightedSets(
-        database,
-        listExerciseIds(result.blocks),
+      const unlockedIds = listExerciseIds(result.blocks).filter(
+        exerciseId => !previousDraft?.locksByExerciseId?.has(exerciseId),
       );
+      const loggedSets = await listLatestWeightedSets(database, unlockedIds);
       const { blocks, ...fields } = createDraftFields(
         criteria,
         result,

@@ -1,6 +1,6 @@
 import type { BodyPart } from '../../exercises/models/categories';
 import type { Exercise } from '../../exercises/models/exercise';
-import type { SetValues } from '../../exercises/models/metrics';
+import type { SetTarget } from '../../exercises/models/metrics';
 import type { BlockPhase, BlockTemplate } from '../../workouts/models/block';
 import type { Criteria } from './criteria';
 
@@ -11,10 +11,12 @@ export interface MatchRequest {
   excludedIds?: ReadonlySet<string>;
 }
 
-/** An exercise that the next draft keeps, with its phase and its values. */
+/** An exercise that the next draft keeps, with its phase and its sets. */
 export interface ExerciseLock {
   phase: BlockPhase;
-  values: SetValues;
+  sets: SetTarget[];
+  /** A circuit item joins a new circuit. Any other item becomes a single. */
+  isCircuitItem: boolean;
 }
 
 export interface GenerationRequest extends MatchRequest {

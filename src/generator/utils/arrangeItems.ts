@@ -22,7 +22,7 @@ function countConflicts(first?: PlannedItem, second?: PlannedItem): number {
 function separateBodyParts(
   sortedItems: readonly SortableItem[],
   isCyclic: boolean,
-): PlannedItem[] {
+): SortableItem[] {
   const result: SortableItem[] = [];
   for (const item of sortedItems) {
     let bestIndex = result.length;
@@ -67,9 +67,10 @@ export function arrangeItems(
   { blockSize, getTier, getRank }: StyleTemplate,
 ): PlannedItem[][] {
   const sortedItems = items
-    .map(({ exercise, target }) => ({
+    .map(({ exercise, target, fixedSets }) => ({
       exercise,
       target,
+      fixedSets,
       tier: getTier?.(exercise) ?? 0,
       rank: getRank?.(exercise) ?? 0,
     }))
@@ -79,7 +80,12 @@ export function arrangeItems(
   if (blockSize.max === 1) {
     return separateBodyParts(sortedItems, false).map(item => [item]);
   }
-  return splitEvenly(sortedItems, blockCount).map(blockItems =>
+  const singles = sortedItems.filter(item => item.fixedSets);
+  const circuitItems = sortedItems.filter(item => !item.fixedSets);
+  const circuits = splitEvenly(circuitItems, blockCount).map(blockItems =>
     separateBodyParts(blockItems, roundCount > 1),
+  );
+  return [...singles.map(item => [item]), ...circuits].sort(
+    ([first], [second]) => first.tier - second.tier,
   );
 }

@@ -14,7 +14,7 @@ import {
 import { trainsAnyBodyPart } from './exerciseTraits';
 import { isFinalPose } from './finalPose';
 import { getFocusBodyParts } from './matchExercises';
-import { createBlock, createTarget, listLockedExercises } from './plannedItems';
+import { createBlock, listLockedItems, type PlannedItem } from './plannedItems';
 import { createSeededRandom } from './seededRandom';
 import { getPositionIndex } from './templates/stretchYoga';
 
@@ -79,7 +79,7 @@ function findNextExercise(
   );
 }
 
-/** The warm-up or cool-down for `mainExercises`: one block, or none. */
+/** The warm-up or cool-down for `mainExercises`. Locked singles follow its circuit. */
 export function createAuxiliaryBlocks(
   phase: AuxiliaryPhase,
   mainExercises: readonly Exercise[],
@@ -88,9 +88,10 @@ export function createAuxiliaryBlocks(
   const { criteria, locksByExerciseId } = request;
   const rules = PHASE_RULES[phase];
   const exerciseCount = getExerciseCount(rules, criteria);
-  const selected = listLockedExercises(request, phase).filter(
-    exercise => !isFinalPose(exercise),
+  const lockedItems = listLockedItems(request, phase).filter(
+    item => !isFinalPose(item.exercise),
   );
+  const selected = lockedItems.map(item => item.exercise);
   if (exerciseCount + selected.length === 0) {
     return [];
   }
@@ -123,12 +124,16 @@ export function createAuxiliaryBlocks(
   }
   const items = selected
     .sort((first, second) => getPositionIndex(first) - getPositionIndex(second))
-    .map(exercise => ({
-      exercise,
-      target: createTarget(
-        locksByExerciseId?.get(exercise.id)?.values ?? rules.target,
-        rules.target.restSec,
-      ),
-    }));
-  return items.length > 0 ? [createBlock(items, phase)] : [];
+    .map(
+      (exercise): PlannedItem =>
+        lockedItems.find(item => item.exercise === exercise) ?? {
+          exercise,
+          target: rules.target,
+        },
+    );
+  const circuitItems = items.filter(item => !item.fixedSets);
+  const singles = items.filter(item => item.fixedSets);
+  return [circuitItems, ...singles.map(item => [item])]
+    .filter(blockItems => blockItems.length > 0)
+    .map(blockItems => createBlock(blockItems, phase));
 }

@@ -1,14 +1,13 @@
 import type { Exercise } from '../../exercises/models/exercise';
 import type { SetTarget } from '../../exercises/models/metrics';
 import { sumBy } from '../../utils/collections';
-import { estimateSetSec } from '../../workouts/utils/estimateDuration';
 import type { Criteria } from '../models/criteria';
 import type { MatchRequest } from '../models/generation';
 import { clampValue } from './clampValue';
 import { isBodyweightOnly } from './exerciseTraits';
 import { isFinalPose } from './finalPose';
 import { isPermitted } from './matchExercises';
-import { createTarget } from './plannedItems';
+import { createTarget, estimateTargetSec } from './plannedItems';
 import { isPassiveStretch } from './templates/stretchYoga';
 
 /** The fraction of the workout's duration that each phase takes. */
@@ -53,10 +52,6 @@ export const PHASE_RULES: Record<AuxiliaryPhase, PhaseRules> = {
   },
 };
 
-function estimateExerciseSec({ target }: PhaseRules): number {
-  return estimateSetSec(target) + target.restSec;
-}
-
 export function getExerciseCount(
   rules: PhaseRules,
   criteria: Criteria,
@@ -65,7 +60,7 @@ export function getExerciseCount(
     return 0;
   }
   const phaseSec = criteria.durationMinutes * 60 * DURATION_FRACTION;
-  const count = Math.round(phaseSec / estimateExerciseSec(rules));
+  const count = Math.round(phaseSec / estimateTargetSec(rules.target));
   return clampValue(count, 1, MAX_EXERCISE_COUNT);
 }
 
@@ -73,7 +68,8 @@ export function getExerciseCount(
 export function estimateAuxiliarySec(criteria: Criteria): number {
   return sumBy(
     Object.values(PHASE_RULES),
-    rules => getExerciseCount(rules, criteria) * estimateExerciseSec(rules),
+    rules =>
+      getExerciseCount(rules, criteria) * estimateTargetSec(rules.target),
   );
 }
 

@@ -1,16 +1,20 @@
-import type { BlockTemplate } from '../../workouts/models/block';
+import type { Block } from '../../workouts/models/block';
+import { unpackItems } from '../../workouts/utils/blockStructure';
 import type { ExerciseLock } from '../models/generation';
 
-/** Maps each of `lockedIds` in `blocks` to its phase and its first set. */
+/** Maps each of `lockedIds` in `blocks` to its lock. */
 export function collectLocks(
-  blocks: readonly BlockTemplate[],
+  blocks: readonly Block[],
   lockedIds: readonly string[],
 ): Map<string, ExerciseLock> {
   return new Map(
-    blocks.flatMap(({ phase, items }) =>
-      items
+    blocks.flatMap(block =>
+      unpackItems(block)
         .filter(item => lockedIds.includes(item.exerciseId))
-        .map(item => [item.exerciseId, { phase, values: item.sets[0] }]),
+        .map(({ exerciseId, sets }) => [
+          exerciseId,
+          { phase: block.phase, sets, isCircuitItem: block.kind === 'circuit' },
+        ]),
     ),
   );
 }

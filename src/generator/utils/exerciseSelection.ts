@@ -16,14 +16,13 @@ import { PENALTIES } from './penalties';
 import { STYLE_TEMPLATES } from './styleTemplates';
 
 /**
- * A lazily computed sequence without repeats. Every prefix is a balanced
- * workout, and every run of consecutive exercises a balanced circuit.
+ * A lazily computed sequence without repeats, starting with the locked
+ * exercises. Every prefix is a balanced workout, and every run of consecutive
+ * exercises a balanced circuit.
  */
 export interface ExerciseSelection {
   getExercise: (selectionIndex: number) => Exercise;
   totalCount: number;
-  /** The locked exercises are the first in the sequence. */
-  lockedCount: number;
   /** The length of the shortest prefix that trains every required body part. */
   coveringCount: number;
 }
@@ -107,7 +106,6 @@ export function createExerciseSelection(
   }
   return {
     totalCount: lockedExercises.length + unlockedMatches.length,
-    lockedCount: lockedExercises.length,
     coveringCount: selected.length,
     getExercise(selectionIndex) {
       while (selected.length <= selectionIndex) {

@@ -2,7 +2,7 @@ import type { Exercise } from '../../exercises/models/exercise';
 import type { BlockTemplate } from '../../workouts/models/block';
 import type { GenerationRequest } from '../models/generation';
 import { clampValue } from './clampValue';
-import { createBlock, createTarget, listLockedExercises } from './plannedItems';
+import { createBlock, createTarget, listLockedItems } from './plannedItems';
 
 export function isFinalPose(exercise: Exercise): boolean {
   return exercise.slug === 'corpse-pose';
@@ -13,17 +13,18 @@ export function createFinalPoseBlocks(
   matches: readonly Exercise[],
   request: GenerationRequest,
 ): BlockTemplate[] {
-  const { criteria, locksByExerciseId } = request;
-  const exercise =
-    matches.find(isFinalPose) ??
-    listLockedExercises(request, 'coolDown').find(isFinalPose);
-  if (!exercise) {
-    return [];
+  const { includesCoolDown, durationMinutes } = request.criteria;
+  const phase = includesCoolDown ? 'coolDown' : 'main';
+  const lockedItem = [
+    ...listLockedItems(request, 'main'),
+    ...listLockedItems(request, 'coolDown'),
+  ].find(item => isFinalPose(item.exercise));
+  if (lockedItem) {
+    return [createBlock([lockedItem], phase)];
   }
+  const exercise = matches.find(isFinalPose);
   // 30 s for each 10 minutes of the workout or part thereof, up to 90 s.
-  const timeSec =
-    30 * clampValue(Math.ceil(criteria.durationMinutes / 10), 1, 3);
-  const values = locksByExerciseId?.get(exercise.id)?.values ?? { timeSec };
-  const phase = criteria.includesCoolDown ? 'coolDown' : 'main';
-  return [createBlock([{ exercise, target: createTarget(values, 0) }], phase)];
+  const timeSec = 30 * clampValue(Math.ceil(durationMinutes / 10), 1, 3);
+  const target = createTarget({ timeSec }, 0);
+  return exercise ? [createBlock([{ exercise, target }], phase)] : [];
 }

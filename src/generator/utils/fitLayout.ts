@@ -1,5 +1,4 @@
 import type { StyleTemplate, Timing } from '../models/styleTemplate';
-import type { ExerciseSelection } from './exerciseSelection';
 
 const DURATION_TOLERANCE = 0.1;
 
@@ -35,13 +34,18 @@ interface Layout extends LayoutParameters {
 
 interface FittingProblem {
   template: StyleTemplate;
-  selection: ExerciseSelection;
-  /** One set of the exercise at `selectionIndex`, with its rest. */
-  estimateItemSec: (selectionIndex: number, timing: Timing) => number;
+  /** The range of the exercise count. */
+  minCount: number;
+  maxCount: number;
+  /** The exercise count that trains every required body part. */
+  coveringCount: number;
+  /** One set of the exercise at `index`, with its rest. */
+  estimateItemSec: (index: number, timing: Timing) => number;
   requestedSec: number;
   /** The duration of the blocks before and after the fitted ones. */
   reservedSec: number;
-  hasFollowingBlock: boolean;
+  /** How many of those blocks add a rest between blocks. */
+  reservedBlockCount: number;
 }
 
 export function isWithinTolerance(
@@ -90,29 +94,32 @@ function fitExerciseCount(
   parameters: LayoutParameters,
   problem: FittingProblem,
 ): Layout {
-  const { selection, requestedSec } = problem;
+  const { minCount, maxCount, coveringCount, requestedSec } = problem;
   const { blockSize } = problem.template;
   let best = { exerciseCount: 0, blockCount: 0, cost: Infinity };
   let roundSec = 0;
-  for (let count = 1; count <= selection.totalCount; count++) {
-    roundSec += problem.estimateItemSec(count - 1, parameters.timing);
-    if (count < selection.lockedCount) {
+  for (let count = 0; count <= maxCount; count++) {
+    if (count > 0) {
+      roundSec += problem.estimateItemSec(count - 1, parameters.timing);
+    }
+    if (count < minCount) {
       continue;
     }
     const blockCount = Math.ceil(count / blockSize.max);
-    const restCount = problem.hasFollowingBlock ? blockCount : blockCount - 1;
+    const restCount = blockCount + problem.reservedBlockCount - 1;
     const durationSec =
       problem.reservedSec +
       roundSec * parameters.roundCount +
       restCount * parameters.restBetweenBlocksSec;
     const error = Math.abs(durationSec - requestedSec) / requestedSec;
     const fitsDuration = isWithinTolerance(durationSec, requestedSec);
-    const sizeDeficit = blockSize.min - Math.floor(count / blockCount);
+    const sizeDeficit =
+      count > 0 ? blockSize.min - Math.floor(count / blockCount) : 0;
     const cost =
       parameters.cost +
       (fitsDuration ? error : error * COSTS.outsideTolerance) +
       (blockSize.max > 1 ? blockCount * COSTS.circuit : 0) +
-      (count < selection.coveringCount ? COSTS.uncoveredBodyPart : 0) +
+      (count < coveringCount ? COSTS.uncoveredBodyPart : 0) +
       Math.max(0, sizeDeficit) * COSTS.exerciseBelowBlockSize;
     if (cost < best.cost) {
       best = { exerciseCount: count, blockCount, cost };

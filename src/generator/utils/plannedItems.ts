@@ -1,12 +1,15 @@
 import type { Exercise } from '../../exercises/models/exercise';
 import type { SetTarget, SetValues } from '../../exercises/models/metrics';
 import type { BlockPhase, BlockTemplate } from '../../workouts/models/block';
+import { estimateSetSec } from '../../workouts/utils/estimateDuration';
 import type { GenerationRequest } from '../models/generation';
 
 /** An exercise with the target of each of its sets. */
 export interface PlannedItem {
   exercise: Exercise;
   target: SetTarget;
+  /** The sets of a locked single. They override `target` and the round count. */
+  fixedSets?: SetTarget[];
 }
 
 export function createTarget(
@@ -20,6 +23,11 @@ export function createTarget(
     distance = null,
   } = values;
   return { reps, weight, timeSec, distance, restSec };
+}
+
+/** One set with its rest. */
+export function estimateTargetSec(target: SetTarget): number {
+  return estimateSetSec(target) + target.restSec;
 }
 
 /** A circuit of `roundCount` rounds or, for one item, that many sets. */
@@ -36,25 +44,27 @@ export function createBlock(
     phase,
     rounds: isCircuit ? roundCount : 1,
     restAfterBlockSec,
-    items: items.map(({ exercise, target }) => ({
+    items: items.map(({ exercise, target, fixedSets }) => ({
       exerciseId: exercise.id,
-      sets: Array.from({ length: setCount }, () => ({ ...target })),
+      sets:
+        fixedSets ?? Array.from({ length: setCount }, () => ({ ...target })),
     })),
   };
 }
 
 /** A lock overrides the criteria, but not a deletion or an exclusion. */
-export function listLockedExercises(
+export function listLockedItems(
   { exercises, locksByExerciseId, excludedIds }: GenerationRequest,
   phase: BlockPhase,
-): Exercise[] {
-  if (!locksByExerciseId) {
-    return [];
-  }
-  return exercises.filter(
-    ({ id, deletedAt }) =>
-      locksByExerciseId.get(id)?.phase === phase &&
-      deletedAt === null &&
-      !excludedIds?.has(id),
-  );
+): PlannedItem[] {
+  return [...(locksByExerciseId ?? [])].flatMap(([exerciseId, lock]) => {
+    const exercise = exercises.find(
+      ({ id, deletedAt }) => id === exerciseId && deletedAt === null,
+    );
+    if (!exercise || lock.phase !== phase || excludedIds?.has(exerciseId)) {
+      return [];
+    }
+    const fixedSets = lock.isCircuitItem ? undefined : lock.sets;
+    return { exercise, target: lock.sets[0], fixedSets };
+  });
 }
