@@ -1,4 +1,5 @@
 import { BODY_PART_SHORTCUTS } from '../../src/generator/models/bodyRegions';
+import { BUILT_IN_EXERCISES } from '../support/builders';
 import {
   expectEveryDraft,
   filterByBodyParts,
@@ -46,6 +47,25 @@ describe('warm-up and cool-down', () => {
           .length === 6
       );
     });
+  });
+
+  test('a cool-down of two stretches covers two body regions', () => {
+    const exercises = BUILT_IN_EXERCISES.filter(
+      ({ slug, type }) =>
+        type === 'stretch' ||
+        ['push-up', 'chair-dip', 'wall-sit'].includes(slug),
+    );
+    expectEveryDraft(
+      generateDrafts({ includesCoolDown: true }, { exercises }),
+      ({ coolDown }) => filterByBodyParts(coolDown, ['quads']).length === 1,
+    );
+  });
+
+  test('a yoga warm-up has only mobility drills', () => {
+    expectEveryDraft(
+      generateDrafts({ style: 'stretchYoga', includesWarmUp: true }),
+      ({ warmUp }) => warmUp.every(exercise => exercise.type === 'mobility'),
+    );
   });
 
   test('omit excluded exercises', () => {

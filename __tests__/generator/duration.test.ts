@@ -92,9 +92,9 @@ describe('the order of adjustments', () => {
     });
   });
 
-  test('adds rounds when the matches run out', () => {
+  test('adds the fewest rounds that fit when the matches run out', () => {
     const draft = generateDraft(
-      { durationMinutes: 24 },
+      { durationMinutes: 26 },
       { exercises: THREE_EXERCISES },
     );
     expect(draft.blocks.map(block => block.rounds)).toEqual([8]);
@@ -124,12 +124,12 @@ describe('when nothing fits', () => {
 
 test('gives the main phase the time of a warm-up that the library cannot fill', () => {
   const draft = generateDraft(
-    { durationMinutes: 30, ...PHASES },
+    { durationMinutes: 24, ...PHASES },
     { exercises: THREE_EXERCISES },
   );
   expect(draft).toMatchObject({
     warmUp: [],
     coolDown: [],
-    durationMinutes: 30,
+    durationMinutes: 24,
   });
 });

@@ -75,3 +75,18 @@ test('replaces a cool-down stretch with a stretch, whatever the style', () => {
   });
   expect(exercise.slug).toBe('lying-hamstring-stretch');
 });
+
+test('keeps the reps of each set in Weight Training', () => {
+  const { sets } = swapExercise('goblet-squat', {
+    sets: [buildSet({ reps: 8 }), buildSet({ reps: 5 })],
+  });
+  expect(sets.map(set => set.reps)).toEqual([8, 5]);
+});
+
+test('keeps a timed CrossFit set timed', () => {
+  const { sets } = swapExercise('burpee', {
+    criteria: { style: 'crossFit' },
+    sets: [buildSet({ timeSec: 40 })],
+  });
+  expect(sets).toEqual([buildSet({ timeSec: 40 })]);
+});

@@ -143,3 +143,52 @@ test('recently trained body parts are less likely', () => {
     0.75 * countLegExercises({}),
   );
 });
+
+test('a favorite is likely although the style avoids it', () => {
+  const drafts = generateDrafts(STRENGTH, {
+    favoriteIds: toIdSet('single-arm-cable-row'),
+  });
+  expect(
+    drafts.filter(({ slugs }) => slugs.includes('single-arm-cable-row')).length,
+  ).toBeGreaterThan(30);
+});
+
+test.each(['hiit', 'tabata', 'weightTraining', 'crossFit'])(
+  'full-body %s has an upper-body push or pull',
+  style => {
+    expectEveryDraft(generateDrafts({ style }), ({ main }) =>
+      main.some(exercise =>
+        ['push', 'pull'].includes(getMovementGroup(exercise)),
+      ),
+    );
+  },
+);
+
+test('two exercises of Weight Training are both compound lifts', () => {
+  expectEveryDraft(
+    generateDrafts({ ...STRENGTH, durationMinutes: 12 }),
+    ({ main }) => main.every(exercise => exercise.isCompound),
+  );
+});
+
+test('Weight Training in a gym has at most one per-side exercise', () => {
+  const drafts = generateDrafts({ ...STRENGTH, bodyParts: LOWER_BODY });
+  expectEveryDraft(
+    drafts,
+    ({ main }) => main.filter(exercise => exercise.isPerSide).length <= 1,
+  );
+});
+
+test.each([
+  ['Push', 'pull'],
+  ['Upper body', 'hinge'],
+])('the %s shortcut gives no %s', (shortcut, group) => {
+  const drafts = generateDrafts({
+    ...STRENGTH,
+    bodyParts: BODY_PART_SHORTCUTS[shortcut],
+  });
+  expectEveryDraft(
+    drafts,
+    ({ main }) => !main.map(getMovementGroup).includes(group),
+  );
+});

@@ -202,6 +202,16 @@ describe('Stretch & Yoga', () => {
     },
   );
 
+  test('30 minutes of yoga hold no pose for over 2 minutes', () => {
+    const drafts = generateDrafts({ ...yoga, durationMinutes: 30 });
+    const sets = listSets(drafts.flatMap(draft => draft.blocks));
+    expectWithinRange(
+      sets.map(set => set.timeSec),
+      30,
+      120,
+    );
+  });
+
   test('omits corpse pose when it does not match', () => {
     const draft = generateDraft(yoga, { excludedIds: toIdSet('corpse-pose') });
     expect(draft.slugs).not.toContain('corpse-pose');

@@ -3,4 +3,4 @@
  * seeds the built-in exercises only when its stored checksum differs.
  */
 export const CATALOG_CHECKSUM =
-  'fe87261b54768f99ef4eb9451d49c397cf2fcffdb5faa6f9544ca96a1ade95a6';
+  'd8f7ce6c9b91dae03fbd252425af245ece44a0c2173475915302e2f6c933bc79';

@@ -7,42 +7,86 @@ interface SortableItem extends PlannedItem {
   rank: number;
 }
 
-function countConflicts(first?: PlannedItem, second?: PlannedItem): number {
-  return first &&
-    second &&
-    trainsAnyBodyPart(first.exercise, second.exercise.bodyParts)
-    ? 1
+const SHARED_BODY_PART_COST = 3;
+const CONSECUTIVE_JUMPS_COST = 1;
+/** The ends of a circuit are neighbors only between its rounds. */
+const ROUND_BOUNDARY_WEIGHT = 0.5;
+
+function getNeighborCost(first?: PlannedItem, second?: PlannedItem): number {
+  if (!first || !second) {
+    return 0;
+  }
+  if (trainsAnyBodyPart(first.exercise, second.exercise.bodyParts)) {
+    return SHARED_BODY_PART_COST;
+  }
+  return first.exercise.isHighImpact && second.exercise.isHighImpact
+    ? CONSECUTIVE_JUMPS_COST
     : 0;
 }
 
+/** The relative cost of inserting `item` at `index`. */
+function getInsertionCost(
+  items: readonly SortableItem[],
+  item: SortableItem,
+  index: number,
+  isCyclic: boolean,
+): number {
+  const previous = items[index - 1];
+  const next = items[index];
+  const cost =
+    getNeighborCost(previous, item) +
+    getNeighborCost(item, next) -
+    getNeighborCost(previous, next);
+  if (!isCyclic) {
+    return cost;
+  }
+  const first = previous ? items[0] : item;
+  const last = next ? items.at(-1) : item;
+  return cost + ROUND_BOUNDARY_WEIGHT * getNeighborCost(last, first);
+}
+
+/** Inserts `item` at the last index in its tier with the lowest cost. */
+function insertItem(
+  items: SortableItem[],
+  item: SortableItem,
+  isCyclic: boolean,
+): void {
+  const minIndex = items.findLastIndex(({ tier }) => tier < item.tier) + 1;
+  const maxIndex = items.findLastIndex(({ tier }) => tier <= item.tier) + 1;
+  let bestIndex = maxIndex;
+  let lowestCost = Infinity;
+  for (let index = maxIndex; index >= minIndex; index--) {
+    const cost = getInsertionCost(items, item, index, isCyclic);
+    if (cost < lowestCost) {
+      bestIndex = index;
+      lowestCost = cost;
+    }
+  }
+  items.splice(bestIndex, 0, item);
+}
+
 /**
- * Inserts each item at the last index in its tier that leaves the fewest
- * neighbors with a common body part. If `isCyclic`, the ends are neighbors too.
+ * Inserts the items in order, then reinserts each that still conflicts with a
+ * neighbor. If `isCyclic`, the ends are neighbors too.
  */
-function separateBodyParts(
+function separateSimilarItems(
   sortedItems: readonly SortableItem[],
   isCyclic: boolean,
 ): SortableItem[] {
   const result: SortableItem[] = [];
   for (const item of sortedItems) {
-    let bestIndex = result.length;
-    let lowestIncrease = Infinity;
-    for (let index = result.length; index >= 0; index--) {
-      const previous = isCyclic ? result.at(index - 1) : result[index - 1];
-      const next = result[isCyclic ? index % result.length : index];
-      const increase =
-        countConflicts(previous, item) +
-        countConflicts(item, next) -
-        countConflicts(previous, next);
-      if (increase < lowestIncrease) {
-        bestIndex = index;
-        lowestIncrease = increase;
-      }
-      if (result[index - 1]?.tier !== item.tier) {
-        break;
-      }
+    insertItem(result, item, isCyclic);
+  }
+  // The first item stays, since it is the one that should open the block.
+  for (const item of sortedItems.slice(1).reverse()) {
+    const index = result.indexOf(item);
+    const cost =
+      getNeighborCost(result[index - 1], item) +
+      getNeighborCost(item, result[index + 1]);
+    if (cost > 0) {
+      result.splice(index, 1);
+      insertItem(result, item, isCyclic);
     }
-    result.splice(bestIndex, 0, item);
   }
   return result;
 }
@@ -78,12 +122,12 @@ export function arrangeItems(
       (first, second) => first.tier - second.tier || first.rank - second.rank,
     );
   if (blockSize.max === 1) {
-    return separateBodyParts(sortedItems, false).map(item => [item]);
+    return separateSimilarItems(sortedItems, false).map(item => [item]);
   }
   const singles = sortedItems.filter(item => item.fixedSets);
   const circuitItems = sortedItems.filter(item => !item.fixedSets);
   const circuits = splitEvenly(circuitItems, blockCount).map(blockItems =>
-    separateBodyParts(blockItems, roundCount > 1),
+    separateSimilarItems(blockItems, roundCount > 1),
   );
   return [...singles.map(item => [item]), ...circuits].sort(
     ([first], [second]) => first.tier - second.tier,

@@ -1,8 +1,6 @@
 import type { BodyPart } from '../../exercises/models/categories';
 import type { Exercise } from '../../exercises/models/exercise';
-import { groupItems } from '../../utils/collections';
 import type { BlockTemplate } from '../../workouts/models/block';
-import { BODY_REGIONS } from '../models/bodyRegions';
 import type { GenerationRequest } from '../models/generation';
 import {
   getExerciseCount,
@@ -15,20 +13,9 @@ import { trainsAnyBodyPart } from './exerciseTraits';
 import { isFinalPose } from './finalPose';
 import { getFocusBodyParts } from './matchExercises';
 import { createBlock, listLockedItems, type PlannedItem } from './plannedItems';
+import { getBodyRegion, rankBodyParts } from './rankBodyParts';
 import { createSeededRandom } from './seededRandom';
 import { getPositionIndex } from './templates/stretchYoga';
-
-/** The body parts of `exercises`, the most frequent first. */
-function rankBodyParts(exercises: readonly Exercise[]): BodyPart[] {
-  const bodyParts = exercises.flatMap(exercise =>
-    exercise.bodyParts.includes('full-body')
-      ? exercise.secondaryBodyParts
-      : exercise.bodyParts,
-  );
-  return [...groupItems(bodyParts, bodyPart => bodyPart).values()]
-    .sort((first, second) => second.length - first.length)
-    .map(([bodyPart]) => bodyPart);
-}
 
 /** A random order, with favorites early and the previous draft last. */
 function shuffleExercises(
@@ -47,35 +34,22 @@ function shuffleExercises(
     .map(({ exercise }) => exercise);
 }
 
-/**
- * Finds an exercise for the first of `trainedParts` that `selected` lacks, else
- * for any of them, else for a body part near them.
- */
-function findNextExercise(
+/** The first of `candidates` that is nearest to `bodyPart`. */
+function findExerciseForBodyPart(
   candidates: readonly Exercise[],
-  selected: readonly Exercise[],
+  bodyPart: BodyPart,
   trainedParts: readonly BodyPart[],
 ): Exercise | undefined {
-  const remaining = candidates.filter(
-    exercise => !selected.includes(exercise) && !isLightCardio(exercise),
+  const region = getBodyRegion(bodyPart);
+  const inRegion = candidates.filter(exercise =>
+    region.includes(exercise.bodyParts[0]),
   );
-  const coveredParts = selected.map(exercise => exercise.bodyParts[0]);
-  for (const bodyPart of trainedParts) {
-    const match =
-      !coveredParts.includes(bodyPart) &&
-      remaining.find(exercise => exercise.bodyParts[0] === bodyPart);
-    if (match) {
-      return match;
-    }
-  }
-  const regionParts = BODY_REGIONS.filter(region =>
-    region.some(bodyPart => trainedParts.includes(bodyPart)),
-  ).flat();
   return (
-    remaining.find(exercise => trainedParts.includes(exercise.bodyParts[0])) ??
-    remaining.find(exercise => trainsAnyBodyPart(exercise, trainedParts)) ??
-    remaining.find(exercise => regionParts.includes(exercise.bodyParts[0])) ??
-    remaining.at(0)
+    candidates.find(exercise => exercise.bodyParts[0] === bodyPart) ??
+    candidates.find(exercise => exercise.bodyParts.includes(bodyPart)) ??
+    inRegion.find(exercise => trainsAnyBodyPart(exercise, trainedParts)) ??
+    inRegion.at(0) ??
+    candidates.at(0)
   );
 }
 
@@ -104,19 +78,23 @@ export function createAuxiliaryBlocks(
     request,
   );
   const needsCardio =
-    criteria.style !== 'stretchYoga' &&
-    selected.length + 1 < exerciseCount &&
-    !selected.some(isLightCardio);
+    selected.length + 1 < exerciseCount && !selected.some(isLightCardio);
   const cardio = needsCardio && candidates.find(isLightCardio);
   if (cardio) {
     selected.unshift(cardio);
   }
-  const focus = getFocusBodyParts(criteria);
-  const trainedParts = rankBodyParts(mainExercises).filter(
-    bodyPart => focus.length === 0 || focus.includes(bodyPart),
+  const trainedParts = rankBodyParts(
+    mainExercises,
+    getFocusBodyParts(criteria),
   );
-  while (selected.length < exerciseCount) {
-    const next = findNextExercise(candidates, selected, trainedParts);
+  for (let index = 0; selected.length < exerciseCount; index++) {
+    const next = findExerciseForBodyPart(
+      candidates.filter(
+        exercise => !selected.includes(exercise) && !isLightCardio(exercise),
+      ),
+      trainedParts[index % trainedParts.length] ?? 'full-body',
+      trainedParts,
+    );
     if (!next) {
       break;
     }

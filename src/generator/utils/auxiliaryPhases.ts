@@ -19,7 +19,7 @@ export type AuxiliaryPhase = 'warmUp' | 'coolDown';
 interface PhaseRules {
   option: 'includesWarmUp' | 'includesCoolDown';
   target: SetTarget;
-  isSuitable: (exercise: Exercise) => boolean;
+  isSuitable: (exercise: Exercise, criteria: Criteria) => boolean;
 }
 
 /** Cardio that is easy enough to open a warm-up. */
@@ -37,10 +37,10 @@ export const PHASE_RULES: Record<AuxiliaryPhase, PhaseRules> = {
   warmUp: {
     option: 'includesWarmUp',
     target: createTarget({ timeSec: 40 }, 5),
-    isSuitable: exercise =>
+    isSuitable: (exercise, { style }) =>
       exercise.type === 'mobility' ||
-      exercise.discipline === 'physio' ||
-      isLightCardio(exercise),
+      (style !== 'stretchYoga' &&
+        (exercise.discipline === 'physio' || isLightCardio(exercise))),
   },
   coolDown: {
     option: 'includesCoolDown',
@@ -80,7 +80,7 @@ export function matchAuxiliaryExercises(
 ): Exercise[] {
   return request.exercises.filter(
     exercise =>
-      PHASE_RULES[phase].isSuitable(exercise) &&
+      PHASE_RULES[phase].isSuitable(exercise, request.criteria) &&
       exercise.generatorStyles.length > 0 &&
       isBodyweightOnly(exercise) &&
       isPermitted(exercise, request),

@@ -4,6 +4,7 @@ import type { MovementGroup } from '../../exercises/models/movementPattern';
 import { MINOR_BODY_PARTS } from '../models/bodyRegions';
 import type { Criteria } from '../models/criteria';
 import type { GenerationRequest } from '../models/generation';
+import { findShortcutLabel } from './editCriteria';
 import {
   getMovementGroup,
   isBodyweightOnly,
@@ -22,6 +23,12 @@ export interface Candidate {
   penalty: number;
 }
 
+/** By body part, a reverse fly matches Push and a deadlift Upper body. */
+const AVOIDED_GROUP_BY_SHORTCUT = new Map<string | undefined, MovementGroup>([
+  ['Push', 'pull'],
+  ['Upper body', 'hinge'],
+]);
+
 function getLevelPenalty(exercise: Exercise, criteria: Criteria): number {
   const penaltyPerLevel = isEasierVariant(exercise)
     ? PENALTIES.easierVariant
@@ -36,21 +43,26 @@ export function createCandidates(
   const { criteria, favoriteIds, previousIds, recentBodyParts = [] } = request;
   const { getStylePenalty } = STYLE_TEMPLATES[criteria.style];
   const focus = getFocusBodyParts(criteria);
+  const avoidedGroup = AVOIDED_GROUP_BY_SHORTCUT.get(findShortcutLabel(focus));
   const hasEquipment = criteria.equipment.some(kind => kind !== 'bodyweight');
   const drawRandom = createSeededRandom(request.seed);
   return exercises.map(exercise => {
     const movementGroup = getMovementGroup(exercise);
     const isOutsideFocus =
-      focus.length > 0 && !focus.includes(exercise.bodyParts[0]);
+      (focus.length > 0 && !focus.includes(exercise.bodyParts[0])) ||
+      movementGroup === avoidedGroup;
     const isRecent = trainsAnyBodyPart(exercise, recentBodyParts);
-    const penalty =
-      drawRandom() * PENALTIES.maxRandom +
+    const suitabilityPenalty =
       getStylePenalty(exercise, criteria) +
       getLevelPenalty(exercise, criteria) +
       (hasEquipment && isBodyweightOnly(exercise)
         ? PENALTIES.unusedEquipment
-        : 0) +
-      (favoriteIds?.has(exercise.id) ? PENALTIES.favorite : 0) +
+        : 0);
+    const penalty =
+      drawRandom() * PENALTIES.maxRandom +
+      (favoriteIds?.has(exercise.id)
+        ? PENALTIES.favorite
+        : suitabilityPenalty) +
       (previousIds?.has(exercise.id) ? PENALTIES.inPreviousDraft : 0) +
       (isOutsideFocus ? PENALTIES.outsideFocus : 0) +
       (isRecent ? PENALTIES.recentBodyPart : 0);
@@ -88,7 +100,7 @@ export function penalizeSimilarCandidates(
   // A flexibility pattern spans unrelated stretches, such as neck and wrist.
   const patternPenalty =
     group === 'flexibility'
-      ? PENALTIES.sharedBodyPart
+      ? PENALTIES.sameFlexibilityPattern
       : PENALTIES.sameMovementPattern;
 
   for (const candidate of candidates) {
@@ -97,7 +109,10 @@ export function penalizeSimilarCandidates(
       candidate.penalty += groupPenalty;
     }
     if (exercise.bodyParts.includes(bodyParts[0])) {
-      candidate.penalty += bodyPartPenalty;
+      const isMainBodyPart = exercise.bodyParts[0] === bodyParts[0];
+      candidate.penalty += isMainBodyPart
+        ? bodyPartPenalty
+        : PENALTIES.sharedBodyPart;
     }
     if (movementPattern && exercise.movementPattern === movementPattern) {
       const isClose = exercise.bodyParts.join() === bodyParts.join();

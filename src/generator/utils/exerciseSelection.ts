@@ -1,7 +1,4 @@
-import type { BodyPart } from '../../exercises/models/categories';
 import type { Exercise } from '../../exercises/models/exercise';
-import { BODY_REGIONS } from '../models/bodyRegions';
-import type { Criteria } from '../models/criteria';
 import type { GenerationRequest } from '../models/generation';
 import type { StyleTemplate } from '../models/styleTemplate';
 import {
@@ -10,9 +7,8 @@ import {
   type Candidate,
 } from './candidates';
 import { countExtraPieces, listEquipmentPieces } from './equipmentLimit';
-import { trainsAnyBodyPart } from './exerciseTraits';
-import { getFocusBodyParts } from './matchExercises';
 import { PENALTIES } from './penalties';
+import { listRequirements, type Requirement } from './requirements';
 import { STYLE_TEMPLATES } from './styleTemplates';
 
 /**
@@ -27,19 +23,10 @@ export interface ExerciseSelection {
   coveringCount: number;
 }
 
-/** The workout must train one body part from each returned list. */
-function listRequirements(criteria: Criteria): BodyPart[][] {
-  const chosenParts = criteria.bodyParts
-    .filter(bodyPart => bodyPart !== 'full-body')
-    .map(bodyPart => [bodyPart]);
-  const isFullBody = getFocusBodyParts(criteria).length === 0;
-  return isFullBody ? [...BODY_REGIONS, ...chosenParts] : chosenParts;
-}
-
 function findBestCandidate(
   candidates: readonly Candidate[],
   selected: readonly Exercise[],
-  requiredBodyParts: readonly BodyPart[],
+  requirements: readonly Requirement[],
   { blockSize, getIndexPenalty }: StyleTemplate,
 ): Candidate {
   const circuitStartIndex = Math.max(0, selected.length - blockSize.max + 1);
@@ -54,8 +41,8 @@ function findBestCandidate(
     }
     const { exercise } = candidate;
     const missesRequirements =
-      requiredBodyParts.length > 0 &&
-      !trainsAnyBodyPart(exercise, requiredBodyParts);
+      requirements.length > 0 &&
+      !requirements.some(isSatisfiedBy => isSatisfiedBy(exercise));
     const penalty =
       candidate.penalty +
       (missesRequirements ? PENALTIES.noRequiredBodyPart : 0) +
@@ -77,15 +64,13 @@ export function createExerciseSelection(
   const { criteria } = request;
   const candidates = createCandidates(unlockedMatches, request);
   const selected: Exercise[] = [];
-  let requirements = listRequirements(criteria).filter(bodyParts =>
-    unlockedMatches.some(exercise => trainsAnyBodyPart(exercise, bodyParts)),
-  );
+  let requirements = listRequirements(criteria, unlockedMatches);
 
   function addExercise(exercise: Exercise): void {
     selected.push(exercise);
     penalizeSimilarCandidates(candidates, exercise, criteria);
     requirements = requirements.filter(
-      bodyParts => !trainsAnyBodyPart(exercise, bodyParts),
+      isSatisfiedBy => !isSatisfiedBy(exercise),
     );
   }
 
@@ -93,7 +78,7 @@ export function createExerciseSelection(
     const best = findBestCandidate(
       candidates,
       selected,
-      requirements.flat(),
+      requirements,
       STYLE_TEMPLATES[criteria.style],
     );
     candidates.splice(candidates.indexOf(best), 1);

@@ -1,9 +1,10 @@
 import type { Exercise } from '../../exercises/models/exercise';
-import type { SetTarget } from '../../exercises/models/metrics';
+import type { SetTarget, SetValues } from '../../exercises/models/metrics';
 import { rankSimilarExercises } from '../../exercises/utils/similarExercises';
 import type { BlockPhase } from '../../workouts/models/block';
 import type { MatchRequest } from '../models/generation';
 import { matchAuxiliaryExercises } from './auxiliaryPhases';
+import { isCountedInReps } from './exerciseTraits';
 import { isFinalPose } from './finalPose';
 import { matchExercises } from './matchExercises';
 import { createTarget } from './plannedItems';
@@ -21,6 +22,28 @@ interface ReplacementRequest extends MatchRequest {
 interface Replacement {
   exercise: Exercise;
   sets: SetTarget[];
+}
+
+/** Keeps the reps or time of `set` where they suit `replacement`. */
+function adaptValues(
+  { reps, timeSec }: SetTarget,
+  replacement: Exercise,
+  { exercise, criteria, phase }: ReplacementRequest,
+): Partial<SetValues> {
+  const hasSameMeasure =
+    isCountedInReps(exercise) === isCountedInReps(replacement) &&
+    exercise.isPerSide === replacement.isPerSide;
+  if (hasSameMeasure && timeSec) {
+    return { reps, timeSec };
+  }
+  // In CrossFit, each movement has its own rep count.
+  if (reps && isCountedInReps(replacement) && criteria.style !== 'crossFit') {
+    return { reps };
+  }
+  const { createValues, timings } = STYLE_TEMPLATES[criteria.style];
+  return phase === 'main' && createValues
+    ? createValues(replacement, timings[0].workSec, 0)
+    : { timeSec: timeSec ?? timings[0].workSec };
 }
 
 /** The most similar match that the draft lacks, or null if there is none. */
@@ -45,13 +68,8 @@ export function findReplacement(
   if (!exercise) {
     return null;
   }
-  const { createValues, timings } = STYLE_TEMPLATES[request.criteria.style];
-  const values =
-    phase === 'main'
-      ? createValues?.(exercise, timings[0].workSec, 0)
-      : undefined;
-  const sets = request.sets.map(({ timeSec, restSec }) =>
-    createTarget(values ?? { timeSec: timeSec ?? timings[0].workSec }, restSec),
+  const sets = request.sets.map(set =>
+    createTarget(adaptValues(set, exercise, request), set.restSec),
   );
   return { exercise, sets };
 }

@@ -8,15 +8,14 @@ const DURATION_TOLERANCE = 0.1;
  * paid only if no cheaper adjustment reaches the tolerance.
  */
 const COSTS = {
-  timingPreferenceStep: 0.005,
+  timingPreferenceStep: 0.01,
   roundPreferenceStep: 0.02,
   circuit: 0.02,
-  extraRound: 0.04,
   uncoveredBodyPart: 1,
   blockRestPreferenceStep: 2,
-  missingRound: 10,
+  roundOutsideRange: 10,
   roundsAboveRange: 80,
-  exerciseBelowBlockSize: 100,
+  exerciseBelowBlockSize: 200,
   outsideTolerance: 1e7,
 };
 
@@ -63,10 +62,10 @@ function getRoundCost(roundCount: number, template: StyleTemplate): number {
     return roundCounts.indexOf(roundCount) * COSTS.roundPreferenceStep;
   }
   const missingCount = Math.min(...roundCounts) - roundCount;
-  // Once extra rounds are necessary, the duration error decides how many.
+  const extraCount = roundCount - Math.max(...roundCounts);
   return missingCount > 0
-    ? missingCount * COSTS.missingRound
-    : COSTS.roundsAboveRange + roundCount * COSTS.extraRound;
+    ? missingCount * COSTS.roundOutsideRange
+    : extraCount * COSTS.roundOutsideRange + COSTS.roundsAboveRange;
 }
 
 /** In ascending order of cost. */

@@ -4,11 +4,14 @@
  * way only to the rules above it or when the alternatives run out.
  */
 export const PENALTIES = {
+  /** Replaces the penalties for style, level and unused equipment. */
   favorite: -5,
   levelBelowMaximum: 1,
   sharedBodyPart: 2,
+  uncommonLift: 3,
+  sameFlexibilityPattern: 4,
   /** A bodyweight exercise, when the user chose other equipment too. */
-  unusedEquipment: 3,
+  unusedEquipment: 5,
   easierVariant: 7,
   minorStyleMismatch: 7,
   maxRandom: 10,

@@ -17,6 +17,7 @@ function getLowIntensityPenalty(exercise: Exercise): number {
     isBodyweightOnly(exercise);
   return isLowImpactCardio ||
     exercise.type === 'mobility' ||
+    exercise.discipline === 'physio' ||
     isAccessory(exercise)
     ? PENALTIES.minorStyleMismatch
     : 0;
@@ -54,6 +55,7 @@ export const TABATA_TEMPLATE: StyleTemplate = {
     exercise.isPerSide
       ? PENALTIES.majorStyleMismatch
       : getLowIntensityPenalty(exercise),
+  getRank: exercise => (getMovementGroup(exercise) === 'core' ? 1 : 0),
 };
 
 export const CIRCUIT_TRAINING_TEMPLATE: StyleTemplate = {
@@ -63,14 +65,16 @@ export const CIRCUIT_TRAINING_TEMPLATE: StyleTemplate = {
   timings: [
     { workSec: 45, restSec: 15 },
     { workSec: 40, restSec: 15 },
-    { workSec: 30, restSec: 15 },
-    { workSec: 35, restSec: 15 },
     { workSec: 45, restSec: 20 },
+    { workSec: 35, restSec: 15 },
+    { workSec: 30, restSec: 15 },
     { workSec: 30, restSec: 10 },
-    { workSec: 25, restSec: 10 },
     { workSec: 20, restSec: 10 },
   ],
   restsBetweenBlocksSec: INTERVAL_BLOCK_RESTS_SEC,
   groupRatios: {},
-  getStylePenalty: getLowIntensityPenalty,
+  // A per-side exercise gets only half of the work time on each side.
+  getStylePenalty: exercise =>
+    getLowIntensityPenalty(exercise) +
+    (exercise.isPerSide ? PENALTIES.minorStyleMismatch : 0),
 };

@@ -65,7 +65,7 @@ function getRank(exercise: Exercise): number {
 }
 
 export const STRETCH_YOGA_TEMPLATE: StyleTemplate = {
-  blockSize: { min: 3, max: 10 },
+  blockSize: { min: 3, max: 8 },
   roundCounts: [1, 2, 3],
   maxRoundCount: 10,
   timings: [

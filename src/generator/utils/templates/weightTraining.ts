@@ -1,4 +1,5 @@
 import type { Exercise } from '../../../exercises/models/exercise';
+import { POPULAR_SLUGS } from '../../../exercises/utils/searchPopularity';
 import type { StyleTemplate } from '../../models/styleTemplate';
 import {
   getMovementGroup,
@@ -9,26 +10,55 @@ import {
 import { PENALTIES } from '../penalties';
 
 const REP_COUNT = 10;
+const POPULAR_SLUG_SET = new Set(POPULAR_SLUGS);
 
-function getStylePenalty(exercise: Exercise): number {
-  const isLightlyLoaded =
+/** A lift that is done for speed, such as a swing or a thruster. */
+function isConditioningLift({ discipline }: Exercise): boolean {
+  return discipline === 'conditioning' || discipline === 'crossfit';
+}
+
+function isLightlyLoaded(exercise: Exercise): boolean {
+  return (
     !isWeighted(exercise) &&
     !exercise.equipment.includes('pull-up-bar') &&
     !exercise.equipment.includes('dip-bars') &&
-    getMovementGroup(exercise) !== 'core';
-  return (
-    (isAccessory(exercise) ? PENALTIES.minorStyleMismatch : 0) +
-    (isLightlyLoaded ? PENALTIES.minorStyleMismatch : 0)
+    getMovementGroup(exercise) !== 'core'
   );
+}
+
+function getStylePenalty(exercise: Exercise): number {
+  const isUncommon =
+    exercise.slug !== null && !POPULAR_SLUG_SET.has(exercise.slug);
+  const mismatchCount = [
+    isAccessory(exercise),
+    isLightlyLoaded(exercise),
+    isConditioningLift(exercise),
+    exercise.isPerSide,
+  ].filter(Boolean).length;
+  return (
+    mismatchCount * PENALTIES.minorStyleMismatch +
+    (isUncommon ? PENALTIES.uncommonLift : 0)
+  );
+}
+
+/** A workout of one or two exercises has time only for compound lifts. */
+function getIndexPenalty(exercise: Exercise, selectionIndex: number): number {
+  const isCompoundLift = exercise.isCompound && isCountedInReps(exercise);
+  return selectionIndex < 2 && !isCompoundLift
+    ? 2 * PENALTIES.minorStyleMismatch
+    : 0;
 }
 
 /** The heaviest lifts come first, and the core, which braces them, last. */
 function getRank(exercise: Exercise): number {
   const group = getMovementGroup(exercise);
   if (group === 'core') {
-    return 4;
+    return 5;
   }
   if (!exercise.isCompound || exercise.movementPattern === 'shoulderRaise') {
+    return 4;
+  }
+  if (isLightlyLoaded(exercise)) {
     return 3;
   }
   const isMainLegLift =
@@ -50,6 +80,7 @@ export const WEIGHT_TRAINING_TEMPLATE: StyleTemplate = {
       ? { reps: REP_COUNT }
       : { timeSec: exercise.isPerSide ? 2 * workSec : workSec },
   getStylePenalty,
+  getIndexPenalty,
   getTier: exercise => (exercise.isCompound ? 0 : 1),
   getRank,
 };
