@@ -69,7 +69,7 @@ test('acceptance 4: a saved superset shows its exercises and its estimate', asyn
   await tapButton(page, /^Pull-up/);
   await fillField(page, 'All sets reps', '10');
   await groupAsSuperset(page);
-  await fillField(page, 'Rest after both', '60');
+  await fillField(page, 'Block 1 rest after both', '60');
 
   await tapButton(page, 'Save');
 

@@ -5,12 +5,13 @@ import {
   listDraftExercises,
 } from '../support/generatorDriver';
 import {
+  enterText,
   flushUpdates,
   getDatabase,
   pressButton,
   relaunchApp,
 } from '../support/appDriver';
-import { getBuiltIn } from '../support/builders';
+import { BUILT_IN_EXERCISES, getBuiltIn } from '../support/builders';
 import { getSavedWorkout } from '../support/editorDriver';
 import { logSession } from '../support/logBuilders';
 
@@ -64,6 +65,37 @@ test('Regenerate keeps only the locked exercise', async () => {
   expect(
     listDraftExercises().filter(name => previousNames.includes(name)),
   ).toEqual([previousNames[1]]);
+});
+
+test('Regenerate keeps the edits to a locked exercise', async () => {
+  await launchGeneratedDraft({ criteria: { style: 'weightTraining' } });
+  const [name] = listDraftExercises();
+  await pressButton(name);
+  await pressButton('Add set');
+  await enterText('Set 4 reps', '3');
+  await pressButton(`Lock ${name}`);
+
+  await pressButton('Regenerate');
+
+  await pressButton(name);
+  expect(screen.getByLabelText('Set 4 reps')).toHaveDisplayValue('3');
+});
+
+test('a Regenerate that is pending when the editor closes is ignored', async () => {
+  const { billing } = await launchGeneratedDraft();
+  const entitlement = await billing.getEntitlement();
+  let resolveEntitlement;
+  billing.getEntitlement = () =>
+    new Promise(resolve => {
+      resolveEntitlement = resolve;
+    });
+  await pressButton('Regenerate');
+  await pressButton('Save');
+
+  resolveEntitlement(entitlement);
+  await flushUpdates(500);
+
+  expect(screen.queryByText('Workout regenerated')).toBeNull();
 });
 
 test('Undo restores the draft before Regenerate', async () => {
@@ -158,6 +190,36 @@ test('a draft takes the weight of the last similar set', async () => {
     /9\skg/,
   );
 });
+
+test.each([
+  { hourCount: 47, start: '2027-01-06T19:00', expectedCount: 0 },
+  { hourCount: 49, start: '2027-01-06T17:00', expectedCount: 1 },
+])(
+  '$hourCount hours after back training, a draft of five lifts has $expectedCount for the back',
+  async ({ start, expectedCount }) => {
+    const seed = transaction =>
+      logSession(transaction, start, [
+        { exercise: getBuiltIn('pull-up'), reps: 8 },
+      ]);
+
+    await launchGeneratedDraft({
+      criteria: {
+        style: 'weightTraining',
+        durationMinutes: 30,
+        equipment: ['dumbbell'],
+      },
+      seed,
+    });
+
+    const names = listDraftExercises();
+    expect(
+      BUILT_IN_EXERCISES.filter(
+        ({ name, bodyParts }) =>
+          names.includes(name) && bodyParts.includes('back'),
+      ),
+    ).toHaveLength(expectedCount);
+  },
+);
 
 describe('after the subscription has lapsed', () => {
   test.each(['Regenerate', 'Swap Box jump'])(

@@ -6,7 +6,7 @@ import {
   pressButton,
   relaunchApp,
 } from '../support/appDriver';
-import { buildSingle } from '../support/builders';
+import { buildBlock, buildItem, buildSingle } from '../support/builders';
 import { getSavedWorkout, launchEditor } from '../support/editorDriver';
 
 /** Types a name into a saved workout, and lets the draft be stored. */
@@ -53,6 +53,45 @@ test.each(['Save', 'Start', 'Schedule', 'Share'])(
   },
 );
 
+describe('invalid text', () => {
+  const buildSuperset = (...slugs) =>
+    buildBlock(
+      'superset',
+      slugs.map(slug => buildItem(slug)),
+    );
+
+  beforeEach(async () => {
+    await launchEditor([
+      buildSuperset('dip', 'pull-up'),
+      buildSuperset('crunch', 'push-up'),
+    ]);
+    await pressButton('Dip');
+    await enterText('Block 1 rest after both', '900');
+  });
+
+  test.each(['Add exercise', 'Make a superset or circuit', 'Exercise options'])(
+    'must be corrected before %s',
+    async buttonName => {
+      await pressButton(buttonName);
+
+      expect(
+        screen.getByText('Correct “Block 1 rest after both” first'),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  test('blocks Save after the same field of another block is corrected', async () => {
+    await enterText('Block 2 rest after both', '900');
+    await enterText('Block 2 rest after both', '90');
+
+    await pressButton('Save');
+
+    expect(
+      screen.getByText('Correct “Block 1 rest after both” first'),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('a failed save', () => {
   beforeEach(async () => {
     const services = await renameWorkout('Arms');
@@ -91,6 +130,7 @@ test('an unsaved draft survives the app being killed', async () => {
 test.each([
   ['saved', ['Save']],
   ['discarded', ['Back', 'Discard']],
+  ['deleted', ['Workout options', 'Delete', 'Delete']],
 ])('a %s draft is not offered at the next launch', async (_, buttonNames) => {
   const services = await renameWorkout('Arms');
   for (const buttonName of buttonNames) {

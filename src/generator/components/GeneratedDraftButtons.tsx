@@ -40,7 +40,11 @@ export function GeneratedDraftButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  regenerateButton: { flexShrink: 1 },
-  saveButton: { flexGrow: 1 },
+  regenerateButton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+  },
+  saveButton: { flexGrow: 3, paddingHorizontal: spacing.sm },
   startButton: { backgroundColor: accent.tint },
 });

@@ -37,7 +37,8 @@ export function useGeneratedDraft({
   onSubscriptionRequired,
 }: GeneratedDraftOptions): GeneratedDraft {
   const store = useDraftStore();
-  const { editWorkout, editBlocks, editWithUndo } = store.getState();
+  const { assertValidInput, editWorkout, editBlocks, editWithUndo } =
+    store.getState();
   const { confirmAction } = useDialogs();
   const { checkEntitlement } = useEntitlementActions();
   const updatePreference = useUpdateExercisePreference();
@@ -52,6 +53,7 @@ export function useGeneratedDraft({
   }
 
   async function regenerateDraft(): Promise<void> {
+    assertValidInput();
     if (!(await checkEntitlement())) {
       return onSubscriptionRequired();
     }
@@ -69,6 +71,7 @@ export function useGeneratedDraft({
   }
 
   const swapExercise = useLatestCallback(async (item: BlockItem) => {
+    assertValidInput();
     if (!(await checkEntitlement())) {
       return onSubscriptionRequired();
     }

@@ -58,6 +58,7 @@ export function useDraftExercisePicker({
 
   return {
     pickNewExercises() {
+      store.getState().assertValidInput();
       setReplacedItemId(null);
       openPicker({ title: 'Add exercises', selectionMode: 'multiple' });
     },

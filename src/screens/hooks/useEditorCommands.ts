@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { showErrorToast } from '../../components/toast';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDiscardGuard } from '../../navigation/hooks/useDiscardGuard';
@@ -26,18 +27,29 @@ export function useEditorCommands(): Record<CommandName, () => Promise<void>> {
   const store = useDraftStore();
   const workoutId = useDraft(draft => draft.workout.id);
   const hasUnsavedChanges = useDraft(draft => draft.hasUnsavedChanges);
+  const closeDraft = useDraft(draft => draft.closeDraft);
   const commitDraft = useCommitDraft();
   const deleteDraft = useDeleteDraft();
   const startWorkout = useStartWorkout();
   const { duplicateWorkout, confirmDeleteWorkout } = useWorkoutActions();
 
   const disableGuard = useDiscardGuard(hasUnsavedChanges, () => {
-    store.setState({ hasUnsavedChanges: false });
+    closeDraft();
     deleteDraft(workoutId).catch(showErrorToast);
   });
 
+  // Without unsaved changes, Back closes the editor without the guard.
+  useEffect(
+    () =>
+      hasUnsavedChanges
+        ? undefined
+        : navigation.addListener('beforeRemove', closeDraft),
+    [hasUnsavedChanges, navigation, closeDraft],
+  );
+
   function closeEditor(): void {
     disableGuard();
+    closeDraft();
     navigation.goBack();
   }
 

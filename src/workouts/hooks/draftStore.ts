@@ -17,11 +17,19 @@ interface Draft extends InitialDraft {
   /** A missing name or exercise is reported only after an attempt to save. */
   failedSaveCount: number;
   invalidFieldLabels: Set<string>;
+  /** A closed draft is not stored, and ignores a pending Regenerate or swap. */
+  isClosed: boolean;
+  /**
+   * Call before an action that unmounts fields. It would drop invalid text such
+   * as "1500", and keep its last valid prefix, 150.
+   */
+  assertValidInput: () => void;
   editWorkout: (changes: Partial<Workout>) => void;
   editBlocks: (edit: (blocks: Block[]) => Block[]) => void;
   /** Runs `edit`, and offers Undo until the draft changes again. */
   editWithUndo: (message: string, edit: () => void) => void;
   toggleItem: (itemId: string) => void;
+  closeDraft: () => void;
 }
 
 export type DraftStore = StoreApi<Draft>;
@@ -33,6 +41,11 @@ export function createDraftStore(initialDraft: InitialDraft): DraftStore {
     expandedItemId: null,
     failedSaveCount: 0,
     invalidFieldLabels: new Set(),
+    isClosed: false,
+
+    assertValidInput() {
+      assertFieldsValid(get().invalidFieldLabels);
+    },
 
     editWorkout(changes) {
       set({
@@ -46,6 +59,9 @@ export function createDraftStore(initialDraft: InitialDraft): DraftStore {
     },
 
     editWithUndo(message, edit) {
+      if (get().isClosed) {
+        return;
+      }
       const previousWorkout = get().workout;
       edit();
       showToast(message, {
@@ -64,9 +80,12 @@ export function createDraftStore(initialDraft: InitialDraft): DraftStore {
     },
 
     toggleItem(itemId) {
-      // Collapsing a row would drop the invalid text in its fields.
-      assertFieldsValid(get().invalidFieldLabels);
+      get().assertValidInput();
       set({ expandedItemId: get().expandedItemId === itemId ? null : itemId });
+    },
+
+    closeDraft() {
+      set({ isClosed: true, hasUnsavedChanges: false });
     },
   }));
 }

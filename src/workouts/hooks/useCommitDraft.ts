@@ -1,4 +1,3 @@
-import { assertFieldsValid } from '../../components/fields/InvalidFieldsContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Queryable } from '../../database/database';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
@@ -40,7 +39,7 @@ export function useCommitDraft(): (onSaved: () => unknown) => Promise<void> {
 
   return async onSaved => {
     const draft = store.getState();
-    assertFieldsValid(draft.invalidFieldLabels);
+    draft.assertValidInput();
     const { data: workout } = workoutSchema.safeParse(draft.workout);
     if (!workout) {
       store.setState({ failedSaveCount: draft.failedSaveCount + 1 });

@@ -13,8 +13,8 @@ export function useDraftAutosave(): void {
   const writeDraft = useDatabaseWrite([], saveDraft);
 
   const autosaveDraft = useEffectEvent(() => {
-    const { workout, hasUnsavedChanges } = store.getState();
-    if (hasUnsavedChanges) {
+    const { workout, hasUnsavedChanges, isClosed } = store.getState();
+    if (hasUnsavedChanges && !isClosed) {
       writeDraft(workout).catch(showErrorToast);
     }
   });

@@ -34,6 +34,7 @@ export function useItemMenu(item: BlockItem): () => Promise<void> {
   }
 
   return () => {
+    store.getState().assertValidInput();
     const { blocks } = store.getState().workout;
     const block = blocks[findBlockIndex(blocks, item.id)];
     const isSingle = block.kind === 'single';

@@ -50,6 +50,7 @@ export function BlockCard({ block }: { block: Block }): ReactElement {
       )}
       {!isLast && !isCollapsed && (
         <RestRow
+          blockId={id}
           label="Extra rest at the end"
           restSec={block.restAfterBlockSec}
           onChange={changeBlockRest}

@@ -28,7 +28,10 @@ export function GroupButton(): ReactElement {
         icon="link-variant"
         label="Make a superset or circuit"
         isCompact
-        onPress={openSheet}
+        onPress={() => {
+          store.getState().assertValidInput();
+          openSheet();
+        }}
       />
       <Sheet {...sheetProps}>
         <GroupPage

@@ -48,6 +48,7 @@ export function GroupContent({ block }: { block: Block }): ReactElement {
       />
       {kind === 'superset' && (
         <RestRow
+          blockId={id}
           label={items.length === 2 ? 'Rest after both' : 'Rest after all'}
           restSec={getCommonValue(lastItem.sets, 'restSec')}
           onChange={changeSupersetRest}

@@ -18,17 +18,23 @@ import { getRoundCount } from '../../utils/expandBlocks';
 /** The first line of a superset or a circuit. */
 export function GroupHeader({ block }: { block: Block }): ReactElement {
   const editBlocks = useDraft(draft => draft.editBlocks);
+  const assertValidInput = useDraft(draft => draft.assertValidInput);
   const { showMenu } = useDialogs();
   const listMenuOptions = useBlockMenuOptions();
   const title = BLOCK_KIND_LABELS[block.kind];
   const isCircuit = block.kind === 'circuit';
+
+  function showBlockMenu(): Promise<void> {
+    assertValidInput();
+    return showMenu({ title, options: listMenuOptions(block) });
+  }
 
   return (
     <View style={styles.header}>
       <View style={styles.controls}>
         <Touchable
           aria-label={`${title} options`}
-          onPress={() => showMenu({ title, options: listMenuOptions(block) })}
+          onPress={showBlockMenu}
           style={styles.menuButton}
         >
           <AppText variant="label">{title}</AppText>

@@ -43,9 +43,7 @@ export function ItemRow({ item, blockKind }: ItemRowProps): ReactElement {
           onPress={() => toggleItem(item.id)}
           style={styles.summary}
         >
-          <AppText variant="label" numberOfLines={3}>
-            {exercise.name}
-          </AppText>
+          <AppText variant="label">{exercise.name}</AppText>
           {!isExpanded && (
             <SetSummary
               sets={item.sets}

@@ -5,18 +5,24 @@ import { FieldRow } from '../../../components/fields/FieldRow';
 import { Separator } from '../../../components/Separator';
 import { sizes, textStyles } from '../../../constants/theme';
 import { MetricField } from '../../../exercises/components/MetricField';
+import { useDraft } from '../../hooks/draftStore';
 
 interface RestRowProps {
+  blockId: string;
   label: string;
   restSec: number | null;
   onChange: (restSec: number) => void;
 }
 
 export function RestRow({
+  blockId,
   label,
   restSec,
   onChange,
 }: RestRowProps): ReactElement {
+  const blockIndex = useDraft(draft =>
+    draft.workout.blocks.findIndex(block => block.id === blockId),
+  );
   return (
     <>
       <Separator />
@@ -25,7 +31,7 @@ export function RestRow({
           {label}
         </AppText>
         <MetricField
-          label={label}
+          label={`Block ${blockIndex + 1} ${label.toLowerCase()}`}
           metric="rest"
           unit="s"
           value={restSec}
