@@ -61,6 +61,13 @@ describe('warm-up and cool-down', () => {
     );
   });
 
+  test('a cool-down has no pose that loads the shoulders', () => {
+    expectEveryDraft(
+      generateDrafts(criteria),
+      ({ slugs }) => !slugs.includes('downward-facing-dog'),
+    );
+  });
+
   test('a yoga warm-up has only mobility drills', () => {
     expectEveryDraft(
       generateDrafts({ style: 'stretchYoga', includesWarmUp: true }),

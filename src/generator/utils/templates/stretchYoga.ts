@@ -18,8 +18,13 @@ export function isPassiveStretch(exercise: Exercise): boolean {
     discipline === 'yoga' &&
     bodyPosition === 'standing' &&
     movementPattern !== 'forwardFold';
+  const loadsShoulders =
+    discipline === 'yoga' && exercise.bodyParts.includes('shoulders');
   return (
-    type === 'stretch' && !isStandingPose && movementPattern !== 'backbend'
+    type === 'stretch' &&
+    !isStandingPose &&
+    !loadsShoulders &&
+    movementPattern !== 'backbend'
   );
 }
 
