@@ -66,9 +66,40 @@ test('treats an interrupted response body as offline', async () => {
   ).rejects.toMatchObject({ reason: 'offline' });
 });
 
+test('treats a body below its Content-Length as offline', async () => {
+  const headers = { 'content-length': '100' };
+  fetch.mockResolvedValue(new Response(new Uint8Array(40), { headers }));
+
+  await expect(
+    createShareApi(API_URL).downloadPhoto('/media/1'),
+  ).rejects.toMatchObject({ reason: 'offline' });
+});
+
+test('treats a body that the timeout ended as offline', async () => {
+  const timeout = stubTimeout();
+  const response = new Response();
+  jest.spyOn(response, 'arrayBuffer').mockImplementation(async () => {
+    timeout.abort();
+    return new ArrayBuffer(40);
+  });
+  fetch.mockResolvedValue(response);
+
+  await expect(
+    createShareApi(API_URL).downloadPhoto('/media/1'),
+  ).rejects.toMatchObject({ reason: 'offline' });
+});
+
+test('accepts a body that was longer while compressed', async () => {
+  const headers = { 'content-encoding': 'gzip', 'content-length': '22' };
+  fetch.mockResolvedValue(new Response('{}', { headers }));
+
+  expect(await createShareApi(API_URL).fetchPayload('K7P2QX')).toEqual({});
+});
+
 test.each([
   [401, '', 'unauthorized'],
-  [404, '', 'notFound'],
+  [404, '{"error":"notFound","message":""}', 'notFound'],
+  [404, '404 page not found', 'internalError'],
   [429, '{"error":"rateLimited","message":""}', 'rateLimited'],
   [400, '{"error":"fromNewerServer","message":""}', 'internalError'],
   [502, '<h1>Bad Gateway</h1>', 'internalError'],

@@ -31,18 +31,33 @@ export function parseJsonBody<Body>(
   }
 }
 
+/** A proxy's 404 is not `notFound`, which the app takes as proof of revocation. */
 function getFailureReason(
   status: number,
   bodyBytes: Uint8Array,
 ): FailureReason {
-  switch (status) {
-    case STATUS_BY_ERROR_CODE.unauthorized:
-      return 'unauthorized';
-    case STATUS_BY_ERROR_CODE.notFound:
-      return 'notFound';
-    default:
-      return parseJsonBody(bodyBytes, errorResponseSchema).error;
+  return status === STATUS_BY_ERROR_CODE.unauthorized
+    ? 'unauthorized'
+    : parseJsonBody(bodyBytes, errorResponseSchema).error;
+}
+
+/**
+ * On Android, Expo's `arrayBuffer` resolves with the bytes received so far when
+ * the request is aborted or the connection drops.
+ */
+async function readCompleteBody(
+  response: Response,
+  signal: AbortSignal,
+): Promise<Uint8Array> {
+  const bodyBytes = new Uint8Array(await response.arrayBuffer());
+  // With an encoding, Content-Length counts the compressed bytes.
+  const isTruncated =
+    !response.headers.has('content-encoding') &&
+    bodyBytes.length < Number(response.headers.get('content-length'));
+  if (isTruncated || signal.aborted) {
+    throw new Error(`The body was interrupted after ${bodyBytes.length} bytes`);
   }
+  return bodyBytes;
 }
 
 function throwOfflineError(cause: unknown): never {
@@ -54,6 +69,7 @@ export async function sendApiRequest(
   fetchResponse: Fetch,
   { method, url, token, body }: ApiRequest,
 ): Promise<Uint8Array> {
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
   const response = await fetchResponse(url, {
     method,
     headers: {
@@ -62,10 +78,10 @@ export async function sendApiRequest(
     },
     body: body?.content,
     redirect: 'error',
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    signal,
   }).catch(throwOfflineError);
-  const bodyBytes = new Uint8Array(
-    await response.arrayBuffer().catch(throwOfflineError),
+  const bodyBytes = await readCompleteBody(response, signal).catch(
+    throwOfflineError,
   );
   if (!response.ok) {
     throw new ShareApiError(getFailureReason(response.status, bodyBytes));
