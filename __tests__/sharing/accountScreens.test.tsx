@@ -147,6 +147,21 @@ describe('signed in, with a code from another device', () => {
     expect(await services.shareApi.fetchPayload('K7P2Q2')).toEqual(payload);
   });
 
+  test('Published codes shows the day and time of publishing', async () => {
+    const createdAt = new Date(2020, 2, 5, 14, 30).getTime();
+    jest
+      .spyOn(services.shareApi, 'listShares')
+      .mockResolvedValue([
+        { code: 'K7P2Q2', workoutName: 'Leg day', createdAt },
+      ]);
+
+    await pressButton('Published codes');
+
+    expect(
+      await screen.findByText('Published 5 Mar 2020, 14:30'),
+    ).toBeOnTheScreen();
+  });
+
   test('Published codes revokes the code', async () => {
     await pressButton('Published codes');
 

@@ -110,6 +110,13 @@ test('says when the workout has changed since publishing', async () => {
   ).toBeOnTheScreen();
 });
 
+test('does not offer to send the code of an earlier version', async () => {
+  await publishAndChangeWorkout();
+  await screen.findByLabelText(FIRST_CODE_LABEL);
+
+  expect(screen.queryByRole('button', { name: 'Send code' })).toBeNull();
+});
+
 test('publishes a changed workout under a new code', async () => {
   await publishAndChangeWorkout();
 

@@ -8,7 +8,7 @@ import { Figure } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
 import { accent, spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import { formatDay } from '../../utils/formatDate';
+import { formatDay, formatTimeOfDay } from '../../utils/formatDate';
 import { toLocalDate } from '../../utils/localDate';
 import { useCodeActions } from '../hooks/useCodeActions';
 import type { PublishedShare } from '../models/apiContract';
@@ -45,11 +45,10 @@ export function PublishedCodeCard({
       </View>
       <View style={styles.row}>
         <View style={styles.text}>
-          <AppText variant="headline" numberOfLines={2}>
-            {workoutName}
-          </AppText>
+          <AppText variant="headline">{workoutName}</AppText>
           <Caption>
-            Published {formatDay(toLocalDate(createdAt), 'short', today)}
+            Published {formatDay(toLocalDate(createdAt), 'short', today)},{' '}
+            {formatTimeOfDay(createdAt)}
           </Caption>
         </View>
         <Button

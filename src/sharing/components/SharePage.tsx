@@ -41,7 +41,7 @@ export function SharePage({
   const footer = (
     <>
       {error && <FailureNotice error={error} />}
-      {code ? (
+      {code && !hasChangedSincePublishing ? (
         <Button
           icon="export-variant"
           label="Send code"
@@ -50,7 +50,7 @@ export function SharePage({
       ) : (
         <Button
           icon="cloud-upload-outline"
-          label="Publish"
+          label={code ? 'Publish new code' : 'Publish'}
           isBusy={isPublishing}
           onPress={publishWorkout}
         />
@@ -61,21 +61,13 @@ export function SharePage({
   return (
     <Screen title="Share workout" onBack={onBack} footer={footer}>
       <ScreenScrollView>
-        <ShareCard content={content} requestSignIn={requestSignIn} />
         {hasChangedSincePublishing && (
           <Notice
             severity="info"
             message={`This workout has changed since you published it. ${code} gives the earlier version until you revoke it, here or in Settings.`}
-          >
-            <Button
-              isCompact
-              variant="secondary"
-              label="Publish new code"
-              isBusy={isPublishing}
-              onPress={publishWorkout}
-            />
-          </Notice>
+          />
         )}
+        <ShareCard content={content} requestSignIn={requestSignIn} />
         <PayloadContents payload={payload} />
       </ScreenScrollView>
     </Screen>
