@@ -1,5 +1,5 @@
 import {
-  extractLinkedCode,
+  extractShareCode,
   findSignInCode,
   parseEmail,
   parseShareCode,
@@ -43,9 +43,12 @@ describe('parseShareCode', () => {
 
 test.each([
   [formatShareMessage('Leg day', 'K7P2QX'), 'K7P2QX'],
+  ['Your exercises are under K7P2QX, Sam', 'K7P2QX'],
+  ['K7P2QX or A2B3C4', 'K7P2QX or A2B3C4'],
+  ['k7p2qx', 'k7p2qx'],
   ['k7p 2qx', 'k7p 2qx'],
-])('extractLinkedCode turns %j into %j', (input, expected) => {
-  expect(extractLinkedCode(input)).toBe(expected);
+])('extractShareCode turns %j into %j', (input, expected) => {
+  expect(extractShareCode(input)).toBe(expected);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 import { showErrorToast } from '../../components/toast';
-import { extractLinkedCode } from '../../sharing/utils/codeInput';
+import { extractShareCode } from '../../sharing/utils/codeInput';
 import { IMPORT_LINK_PREFIX } from '../../sharing/utils/shareMessage';
 import { useRootNavigation } from './useRootNavigation';
 
@@ -10,7 +10,7 @@ export function useImportLinks(): void {
   const navigation = useRootNavigation();
   const openLink = useEffectEvent((url: string | null) => {
     if (url?.startsWith(IMPORT_LINK_PREFIX)) {
-      navigation.navigate('ImportWorkout', { code: extractLinkedCode(url) });
+      navigation.navigate('ImportWorkout', { code: extractShareCode(url) });
     }
   });
 

@@ -6,7 +6,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { getUserMessage } from '../../utils/UserFacingError';
 import type { ImportLookup } from '../hooks/useImportPlan';
 import { hasFailureReason, ShareApiError } from '../models/ShareApiError';
-import { extractLinkedCode } from '../utils/codeInput';
+import { extractShareCode } from '../utils/codeInput';
 import { CodeField } from './CodeField';
 import { FormIntro } from './FormIntro';
 
@@ -26,12 +26,12 @@ export function ImportCodeForm({
   const canRetry = error instanceof ShareApiError && !isNotFound;
 
   function changeInput(newInput: string): void {
-    setInput(extractLinkedCode(newInput));
+    setInput(extractShareCode(newInput));
     resetLookup();
   }
 
   function submitPastedText(text: string): void {
-    setInput(extractLinkedCode(text));
+    setInput(extractShareCode(text));
     submitInput(text);
   }
 

@@ -33,9 +33,12 @@ function findShareCodes(message: string): string[] {
   return removeDuplicates(codesByPattern.find(codes => codes.length > 0) ?? []);
 }
 
-/** Reduces a text with one import link to its code. Any other is unchanged. */
-export function extractLinkedCode(input: string): string {
-  const codes = input.includes(IMPORT_LINK_PREFIX) ? findShareCodes(input) : [];
+/** Reduces a link or message with one code to that code. Other text is unchanged. */
+export function extractShareCode(input: string): string {
+  const codes =
+    input.length > SHARE_CODE_LENGTH
+      ? findShareCodes(normalizeInput(input))
+      : [];
   return codes.length === 1 ? codes[0] : input;
 }
 
