@@ -16,6 +16,7 @@ import {
 const QUOTA_MEGABYTES = '0.0009';
 
 describe.each(setUpStores())('photos with %s', (_name, openStore) => {
+  let store;
   let api;
   let client;
   let token;
@@ -24,8 +25,9 @@ describe.each(setUpStores())('photos with %s', (_name, openStore) => {
     (await countOutcomes(repeatCall(5, uploadPhoto))).ok;
 
   beforeEach(async () => {
+    store = await openStore();
     api = await startTestApi({
-      store: await openStore(),
+      store,
       environment: { PHOTO_MEGABYTES_PER_ACCOUNT: QUOTA_MEGABYTES },
     });
     client = api.client;
@@ -53,6 +55,21 @@ describe.each(setUpStores())('photos with %s', (_name, openStore) => {
     await client.revokeShare(token, code);
 
     await expectFailure(client.downloadPhoto(photoUrl), 'notFound');
+  });
+
+  test('refuses a photo that a concurrent revocation deletes', async () => {
+    const { photoUrl, code } = await publishPhoto(client, token);
+    jest
+      .spyOn(store, 'runExclusive')
+      .mockImplementationOnce(async (lockKey, operation) => {
+        await client.revokeShare(token, code);
+        return store.runExclusive(lockKey, operation);
+      });
+
+    await expectFailure(
+      client.publishShare(token, buildPayloadWithPhoto(photoUrl)),
+      'unknownPhoto',
+    );
   });
 
   test('serves a photo while a second share references it', async () => {

@@ -6,6 +6,7 @@ import {
 import type { ApiContext } from '../apiContext';
 import { ApiError } from '../ApiError';
 import { HOUR_MS } from '../durations';
+import type { Queries } from '../store/store';
 import { reencodePhoto } from './photoEncoding';
 
 /** How long an upload can be attached to a new share. */
@@ -36,14 +37,15 @@ export async function uploadPhoto(
 
 /** Throws unless every URL is an unexpired upload of `ownerId`. */
 export async function resolvePhotoIds(
-  { store, getCurrentTime }: ApiContext,
+  queries: Queries,
   ownerId: string,
   photoUrls: string[],
+  currentTime: number,
 ): Promise<string[]> {
   const photoIds = photoUrls.map(url => url.slice(PHOTO_URL_PREFIX.length));
-  const uploadedIds = await store.listPhotoIds(
+  const uploadedIds = await queries.listPhotoIds(
     ownerId,
-    new Date(getCurrentTime() - UPLOAD_LIFETIME_MS),
+    new Date(currentTime - UPLOAD_LIFETIME_MS),
   );
   if (!photoIds.every(photoId => uploadedIds.includes(photoId))) {
     throw new ApiError(

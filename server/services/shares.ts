@@ -41,11 +41,10 @@ async function insertWithUniqueCode(
 
 /** Returns the share code. */
 export async function publishShare(
-  context: ApiContext,
+  { store, settings, getCurrentTime }: ApiContext,
   ownerId: string,
   payload: SharePayload,
 ): Promise<string> {
-  const { store, settings, getCurrentTime } = context;
   // Validation adds default values, so this can be larger than the request.
   const payloadJson = JSON.stringify(payload);
   if (Buffer.byteLength(payloadJson) > MAX_PAYLOAD_BYTES) {
@@ -54,11 +53,6 @@ export async function publishShare(
       `payload exceeds ${MAX_PAYLOAD_BYTES} bytes`,
     );
   }
-  const photoIds = await resolvePhotoIds(
-    context,
-    ownerId,
-    listPhotoUrls(payload),
-  );
   return store.runExclusive(ownerId, async queries => {
     const shareCount = await queries.countActiveShares(ownerId);
     if (shareCount >= settings.SHARES_PER_ACCOUNT) {
@@ -67,6 +61,12 @@ export async function publishShare(
         `An account can have ${settings.SHARES_PER_ACCOUNT} active shares`,
       );
     }
+    const photoIds = await resolvePhotoIds(
+      queries,
+      ownerId,
+      listPhotoUrls(payload),
+      getCurrentTime(),
+    );
     return insertWithUniqueCode(queries, {
       ownerId,
       workoutName: payload.name,
