@@ -137,6 +137,27 @@ test('reports a failed photo and still offers Save copy', async () => {
   expect(screen.getByRole('button', { name: 'Save copy' })).toBeEnabled();
 });
 
+test('saves a failed photo after Retry', async () => {
+  failNextCall(services, 'downloadPhoto', 'offline');
+  await previewCode();
+
+  await pressButton('Retry');
+  await pressButton('Save copy');
+
+  expect(await services.photoStore.listFileNames()).toHaveLength(1);
+});
+
+test('keeps the preview when Retry fails', async () => {
+  failNextCall(services, 'downloadPhoto', 'offline');
+  await previewCode();
+  failNextCall(services, 'fetchPayload', 'offline');
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(/Couldn’t connect/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save copy' })).toBeEnabled();
+});
+
 describe('with an own exercise that differs', () => {
   async function listCustomNotes() {
     const exercises = await listExercises(await getDatabase(services));
@@ -157,6 +178,19 @@ describe('with an own exercise that differs', () => {
     await pressButton('Save copy');
 
     expect(await listCustomNotes()).toEqual(['My note']);
+  });
+
+  test('adds the photo that it lacks by default', async () => {
+    await pressButton('Save copy');
+
+    expect(await services.photoStore.listFileNames()).toHaveLength(1);
+  });
+
+  test('adds no photo when Update photo is switched off', async () => {
+    await pressControl('switch', /Update photo/);
+    await pressButton('Save copy');
+
+    expect(await services.photoStore.listFileNames()).toEqual([]);
   });
 
   test('replaces its notes with Update notes', async () => {

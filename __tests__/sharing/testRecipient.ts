@@ -16,7 +16,8 @@ export async function createRecipient(shareApi) {
     random: { createId: randomUUID },
     clock: { now: () => 1000 },
   };
-  const previewCode = code => loadImportPlan(services, database, code);
+  const previewCode = (code, previousPlan) =>
+    loadImportPlan(services, database, code, previousPlan);
 
   async function importCode(code, selectedUpdates = {}) {
     const writeRecords = jest.fn(records =>

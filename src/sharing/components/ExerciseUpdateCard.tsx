@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { palette, sizes } from '../../constants/theme';
 import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
+import type { Exercise } from '../../exercises/models/exercise';
 import { toggleItem } from '../../utils/collections';
 import type { ExerciseImport, UpdatableField } from '../models/importPlan';
 import type { SharedExercise } from '../models/sharePayload';
@@ -26,15 +27,24 @@ interface ExerciseUpdateCardProps {
 function describeUpdate(
   field: UpdatableField,
   { instructions, notes, photoUrl }: SharedExercise,
+  match: Exercise,
 ): string {
   const replacement = {
     instructions: instructions.length > 0 && `“${instructions.join(' ')}”`,
     notes: notes && `“${notes}”`,
     photo: photoUrl && 'this photo',
   }[field];
-  return replacement
+  if (!replacement) {
+    return 'Removes yours, as the shared exercise has none';
+  }
+  const hasOwnValue = {
+    instructions: match.instructions.length > 0,
+    notes: Boolean(match.notes),
+    photo: match.photoFileName !== null,
+  }[field];
+  return hasOwnValue
     ? `Replaces yours with ${replacement}`
-    : 'Removes yours, as the shared exercise has none';
+    : `Adds ${replacement}`;
 }
 
 /** Offers each difference between a shared exercise and the recipient's own. */
@@ -52,13 +62,13 @@ export function ExerciseUpdateCard({
       <ListRow
         leading={<ExerciseThumbnail exercise={match} />}
         title={match.name}
-        subtitle="Your version differs. It stays as it is unless you update it."
+        subtitle="Your version differs. Choose what to update."
       />
       {changedFields.map(field => (
         <SwitchRow
           key={field}
           title={`Update ${field}`}
-          subtitle={describeUpdate(field, sharedExercise)}
+          subtitle={describeUpdate(field, sharedExercise, match)}
           leading={
             field === 'photo' && sharedExercise.photoUrl ? (
               <SharedExerciseThumbnail exerciseImport={exerciseImport} />

@@ -18,7 +18,13 @@ export function ImportFlow({
 }: ImportFlowProps): ReactElement {
   const lookup = useImportPlan(initialCode);
   return lookup.plan ? (
-    <ImportPreview plan={lookup.plan} onSaved={onSaved} onBack={onBack} />
+    <ImportPreview
+      plan={lookup.plan}
+      isRetrying={lookup.isLoading}
+      onRetry={lookup.retryPhotos}
+      onSaved={onSaved}
+      onBack={onBack}
+    />
   ) : (
     <ImportCodeForm
       initialInput={initialCode ?? ''}

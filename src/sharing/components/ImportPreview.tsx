@@ -5,23 +5,30 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useSaveImport } from '../hooks/useSaveImport';
 import type { ImportPlan, SelectedUpdates } from '../models/importPlan';
+import { selectMissingPhotos } from '../utils/selectMissingPhotos';
 import { ExerciseUpdateCard } from './ExerciseUpdateCard';
+import { FailedPhotosNotice } from './FailedPhotosNotice';
 import { ImportSummary } from './ImportSummary';
 import { PreviewBlock } from './PreviewBlock';
 
 interface ImportPreviewProps {
   plan: ImportPlan;
+  isRetrying: boolean;
+  onRetry: () => unknown;
   onSaved: () => void;
   onBack: () => void;
 }
 
 export function ImportPreview({
   plan,
+  isRetrying,
+  onRetry,
   onSaved,
   onBack,
 }: ImportPreviewProps): ReactElement {
   const saveImport = useSaveImport();
-  const [selectedUpdates, setSelectedUpdates] = useState<SelectedUpdates>({});
+  const [userSelection, setUserSelection] = useState<SelectedUpdates>({});
+  const selectedUpdates = { ...selectMissingPhotos(plan), ...userSelection };
   const { mutateAsync, isPending, isSuccess } = useMutation({
     mutationFn: () => saveImport(plan, selectedUpdates),
   });
@@ -32,13 +39,18 @@ export function ImportPreview({
   const header = (
     <>
       <ImportSummary plan={plan} />
+      <FailedPhotosNotice
+        plan={plan}
+        isRetrying={isRetrying}
+        onRetry={onRetry}
+      />
       {Object.entries(importsBySharedId).map(([sharedId, exerciseImport]) => (
         <ExerciseUpdateCard
           key={sharedId}
           exerciseImport={exerciseImport}
           selectedFields={selectedUpdates[sharedId] ?? []}
           onChange={fields =>
-            setSelectedUpdates({ ...selectedUpdates, [sharedId]: fields })
+            setUserSelection({ ...userSelection, [sharedId]: fields })
           }
         />
       ))}

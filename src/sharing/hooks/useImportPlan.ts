@@ -12,6 +12,8 @@ export interface ImportLookup {
   isLoading: boolean;
   submitInput: (input: string) => void;
   resetLookup: () => void;
+  /** Downloads the photos that `plan` lacks. */
+  retryPhotos: () => Promise<unknown>;
 }
 
 /** Looks up the code in the submitted text, starting with `initialInput`. */
@@ -24,7 +26,13 @@ export function useImportPlan(initialInput: string | undefined): ImportLookup {
     queryFn:
       input === undefined
         ? skipToken
-        : () => loadImportPlan(services, database, parseShareCode(input)),
+        : ({ client, queryKey }) =>
+            loadImportPlan(
+              services,
+              database,
+              parseShareCode(input),
+              client.getQueryData<ImportPlan>(queryKey),
+            ),
     gcTime: 0,
   });
   return {
@@ -38,5 +46,6 @@ export function useImportPlan(initialInput: string | undefined): ImportLookup {
       setInput(newInput);
     },
     resetLookup: () => setInput(undefined),
+    retryPhotos: () => refetch({ throwOnError: true }),
   };
 }

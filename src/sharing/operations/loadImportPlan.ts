@@ -1,9 +1,9 @@
-import { Semaphore } from 'async-mutex';
 import type { Queryable } from '../../database/database';
 import type { Exercise } from '../../exercises/models/exercise';
 import { listExercises } from '../../exercises/repositories/exerciseRepository';
 import type { Services } from '../../services/services';
 import type { ImportPlan } from '../models/importPlan';
+import { hasFailureReason } from '../models/ShareApiError';
 import type { SharedExercise } from '../models/sharePayload';
 import {
   listCandidatePairs,
@@ -12,22 +12,46 @@ import {
 } from '../utils/matchExercises';
 import { parsePayload } from '../utils/payloadFormat';
 
-const MAX_CONCURRENT_PHOTO_LOADS = 4;
+type PlanServices = Pick<Services, 'shareApi' | 'photoStore'>;
 
-/** Omits the photos that fail to load: they must not block the import. */
-async function loadPhotos(
-  sources: { exerciseId: string; location: string | null }[],
-  loadPhoto: (location: string) => Promise<Uint8Array>,
+/** Omits the photos that fail to download: they must not block the import. */
+async function downloadPhotos(
+  { shareApi }: PlanServices,
+  sharedExercises: SharedExercise[],
+  previousPlan: ImportPlan | undefined,
 ): Promise<PhotosByExerciseId> {
-  const semaphore = new Semaphore(MAX_CONCURRENT_PHOTO_LOADS);
+  const photos = new Map(
+    previousPlan?.exerciseImports.flatMap(({ sharedExercise, photoBytes }) =>
+      photoBytes ? [[sharedExercise.id, photoBytes]] : [],
+    ),
+  );
+  // Parallel downloads would share the bandwidth, and each has its own timeout.
+  for (const { id, photoUrl } of sharedExercises) {
+    if (!photoUrl || photos.has(id)) {
+      continue;
+    }
+    try {
+      photos.set(id, await shareApi.downloadPhoto(photoUrl));
+    } catch (error) {
+      // Otherwise the preview would wait for one timeout per remaining photo.
+      if (hasFailureReason(error, 'offline')) {
+        break;
+      }
+    }
+  }
+  return photos;
+}
+
+/** Omits the files that cannot be read. */
+async function readLocalPhotos(
+  { photoStore }: PlanServices,
+  exercises: Exercise[],
+): Promise<PhotosByExerciseId> {
   const photos = new Map<string, Uint8Array>();
   await Promise.allSettled(
-    sources.map(async ({ exerciseId, location }) => {
-      if (location) {
-        const jpegBytes = await semaphore.runExclusive(() =>
-          loadPhoto(location),
-        );
-        photos.set(exerciseId, jpegBytes);
+    exercises.map(async ({ id, photoFileName }) => {
+      if (photoFileName) {
+        photos.set(id, await photoStore.readPhoto(photoFileName));
       }
     }),
   );
@@ -47,32 +71,31 @@ function dropUnknownIllustrations(
   );
 }
 
-/** Downloads a share and compares it with the library. Stores nothing. */
+/**
+ * Downloads a share and compares it with the library. Stores nothing. A retry
+ * passes the `previousPlan` of the same code, whose photos are reused.
+ */
 export async function loadImportPlan(
-  { shareApi, photoStore }: Pick<Services, 'shareApi' | 'photoStore'>,
+  services: PlanServices,
   database: Queryable,
   code: string,
+  previousPlan?: ImportPlan,
 ): Promise<ImportPlan> {
-  const payload = parsePayload(await shareApi.fetchPayload(code));
+  const payload = parsePayload(await services.shareApi.fetchPayload(code));
   const libraryExercises = await listExercises(database);
   const sharedExercises = dropUnknownIllustrations(
     payload.exercises,
     libraryExercises,
   );
   const candidatePairs = listCandidatePairs(sharedExercises, libraryExercises);
-  const sharedPhotos = await loadPhotos(
-    sharedExercises.map(({ id, photoUrl }) => ({
-      exerciseId: id,
-      location: photoUrl,
-    })),
-    photoUrl => shareApi.downloadPhoto(photoUrl),
+  const sharedPhotos = await downloadPhotos(
+    services,
+    sharedExercises,
+    previousPlan,
   );
-  const localPhotos = await loadPhotos(
-    candidatePairs.map(({ match }) => ({
-      exerciseId: match.id,
-      location: match.photoFileName,
-    })),
-    fileName => photoStore.readPhoto(fileName),
+  const localPhotos = await readLocalPhotos(
+    services,
+    candidatePairs.map(pair => pair.match),
   );
   return {
     payload,
