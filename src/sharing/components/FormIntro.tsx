@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: accent.tint,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });
