@@ -34,9 +34,9 @@ test('has a byte-order mark, a header and one CRLF line per set', async () => {
 
   expect(csv.split('\r\n')).toEqual([
     '\uFEFFDate,Start time,Workout,Exercise,Set,Reps,Weight (kg),Time (s),Distance (km),Session duration (s),Session notes',
-    '2027-01-04,18:00,Push day,Barbell bench press,1,5,62.5,,,1800,Felt good',
-    '2027-01-04,18:00,Push day,Plank,1,,,45,,,',
-    '2027-01-04,18:00,Push day,Barbell bench press,2,0,65,,,,',
+    '2027-01-04,18:00,"Push day","Barbell bench press",1,5,62.5,,,1800,"Felt good"',
+    '2027-01-04,18:00,"Push day","Plank",1,,,45,,,',
+    '2027-01-04,18:00,"Push day","Barbell bench press",2,0,65,,,,',
     '',
   ]);
 });
@@ -54,7 +54,7 @@ test('uses the units of the settings', async () => {
 
 test('has a row for a session without sets', async () => {
   expect(await exportSession([])).toContain(
-    '\r\n2027-01-04,18:00,Push day,,,,,,,1800,\r\n',
+    '\r\n2027-01-04,18:00,"Push day",,,,,,,1800,\r\n',
   );
 });
 
@@ -62,6 +62,12 @@ test('keeps commas, quotes, line breaks and accents in one cell', async () => {
   const notes = 'Björn said "slower",\nso 3 s down 💪';
 
   expect((await exportFirstRow([], { notes }))['Session notes']).toBe(notes);
+});
+
+test('quotes a semicolon, which some spreadsheets take for a delimiter', async () => {
+  expect(await exportSession([], { notes: 'Tired; knee sore' })).toContain(
+    ',"Tired; knee sore"\r\n',
+  );
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '5/3/1', '21-15-9', '007'])(

@@ -14,6 +14,7 @@ import {
 import { encodeText } from './encodeText';
 import type { ProgressReporter } from './progress';
 
+/** Numbers, and strings that need no further escaping. */
 type Row = (string | number | null | undefined)[];
 
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
@@ -21,11 +22,14 @@ const FORMULA_PATTERN = /^\s*[=+\-@]/;
 const NUMBER_OR_DATE_PATTERN = /^[\d\s.,:/%-]+$/;
 const ROUNDING_FACTOR = 10_000;
 
-/** An apostrophe stops a spreadsheet from evaluating or converting `text`. */
+/**
+ * An apostrophe stops a spreadsheet from evaluating or converting `text`. The
+ * quotes also keep it in one cell where semicolons and tabs are delimiters.
+ */
 function escapeText(text: string): string {
-  return FORMULA_PATTERN.test(text) || NUMBER_OR_DATE_PATTERN.test(text)
-    ? `'${text}`
-    : text;
+  const isConvertible =
+    FORMULA_PATTERN.test(text) || NUMBER_OR_DATE_PATTERN.test(text);
+  return Papa.unparse([[isConvertible ? `'${text}` : text]], { quotes: true });
 }
 
 function convertValue(
@@ -84,7 +88,7 @@ function createSessionRows(
   // Only on the first row, so that the sum of the duration column is right.
   const totalCells = [
     session.activeDurationSec,
-    escapeText(session.notes ?? ''),
+    session.notes && escapeText(session.notes),
   ];
   return (setRows.length > 0 ? setRows : [EMPTY_SET_CELLS]).map(
     (setCells, index) =>
@@ -93,7 +97,7 @@ function createSessionRows(
 }
 
 function formatRows(rows: Row[]): string {
-  return `${Papa.unparse(rows)}\r\n`;
+  return rows.map(row => `${row.join(',')}\r\n`).join('');
 }
 
 export function encodeLogsCsv(
