@@ -1,3 +1,5 @@
+import { useReminderPermission } from '../../calendar/hooks/useReminderPermission';
+import { showErrorToast } from '../../components/toast';
 import { useDatabase } from '../../contexts/DatabaseContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { openBackup, type OpenedBackup } from '../operations/openBackup';
@@ -16,6 +18,7 @@ export function useRestoreFlow(
   const database = useDatabase();
   const services = useServices();
   const refreshData = useDataRefresh();
+  const { requestPermission } = useReminderPermission();
 
   function startRestore(opened: OpenedBackup): Promise<void> {
     const retry = {
@@ -32,6 +35,10 @@ export function useRestoreFlow(
           reportProgress,
         );
         await refreshData();
+        if (opened.backup.schedules.some(schedule => schedule.remind)) {
+          // On a new device, nothing has asked for the permission yet.
+          requestPermission().catch(showErrorToast);
+        }
         if (areSettingsRestored) {
           sheet.closeWithToast('Backup restored');
         } else {
