@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { z } from 'zod';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
+import { BACKUP_VERSION, backupSchema } from '../../src/backup/models/backup';
 import { readPreferences } from '../../src/backup/operations/storedPreferences';
 import { listSchedules } from '../../src/calendar/repositories/scheduleRepository';
 import {
@@ -16,7 +18,8 @@ import { listDrafts } from '../../src/workouts/repositories/draftRepository';
 import { findWorkout } from '../../src/workouts/repositories/workoutRepository';
 import { BENCH_PRESS } from '../support/logBuilders';
 import { createTestServices } from '../support/testServices';
-import { createDevice, restoreZip } from './testDevice';
+import { createDevice, executeSql, exportZip, restoreZip } from './testDevice';
+import { readZipText } from './zipEdits';
 
 // Users have files like these fixtures. If a test fails, fix the app instead.
 const WORKOUT_ID = '00000000-0000-4000-8000-000000000003';
@@ -40,6 +43,21 @@ async function restoreBackupFixture() {
   return device;
 }
 
+/** Omits built-in exercises, which follow the catalog, and photo file names. */
+async function readUserRows(zipBytes) {
+  const backup = JSON.parse(await readZipText(zipBytes, 'backup.json'));
+  return {
+    customExercises: backup.exercises
+      .filter(exercise => !exercise.isBuiltIn)
+      .map(exercise => ({ ...exercise, photoFileName: null })),
+    exercisePreferences: backup.exercisePreferences,
+    trackedExercises: backup.trackedExercises,
+    workouts: backup.workouts,
+    schedules: backup.schedules,
+    sessions: backup.sessions,
+  };
+}
+
 describe.each([
   ['databaseV1.db', openDatabaseFixture],
   ['backupV1.zip', restoreBackupFixture],
@@ -48,6 +66,14 @@ describe.each([
 
   beforeAll(async () => {
     ({ database } = await loadDevice());
+  });
+
+  test('exports every value that version 1 exported', async () => {
+    const zipBytes = await exportZip(await loadDevice());
+
+    expect(await readUserRows(zipBytes)).toMatchObject(
+      await readUserRows(readFixture('backupV1.zip')),
+    );
   });
 
   test('has its custom exercises, including a deleted one', async () => {
@@ -110,6 +136,22 @@ describe.each([
       'weight',
     ]);
   });
+});
+
+test('backupSchema equals the JSON Schema of its version', () => {
+  const expectedSchema = JSON.parse(
+    readFixture(`backupV${BACKUP_VERSION}.schema.json`),
+  );
+
+  expect(z.toJSONSchema(backupSchema, { io: 'input' })).toEqual(expectedSchema);
+});
+
+test('databaseV1.db migrates to the schema of a new database', async () => {
+  const sql = 'SELECT sql FROM sqlite_schema ORDER BY name';
+
+  expect(await executeSql(await openDatabaseFixture(), sql)).toEqual(
+    await executeSql(await createDevice(), sql),
+  );
 });
 
 test('databaseV1.db has its unfinished session', async () => {
