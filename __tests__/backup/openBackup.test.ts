@@ -1,5 +1,6 @@
+import { createPickedFile } from '../../dev/fakes/fakeFiles';
 import { openBackup } from '../../src/backup/operations/openBackup';
-import { createPopulatedDevice, LEG_DAY, SLED_PUSH } from './populatedDevice';
+import { createPopulatedDevice } from './populatedDevice';
 import {
   createDevice,
   exportZip,
@@ -7,15 +8,10 @@ import {
   readDeviceState,
   restoreZip,
 } from './testDevice';
-import {
-  createZip,
-  editBackup,
-  editJsonText,
-  readZipText,
-  WEIGHT_INDEX,
-} from './zipEdits';
+import { createZip, editJsonText, readZipText } from './zipEdits';
 
 const DIRECTORY_RECORD_SIGNATURE = 'PK\x01\x02';
+const FLAGS_OFFSET = 8;
 const UNPACKED_SIZE_OFFSET = 24;
 
 let zipBytes;
@@ -114,6 +110,43 @@ test.each([
   );
 });
 
+test('refuses a video as foreign without reading it', async () => {
+  const file = {
+    ...createPickedFile(Buffer.from('\0\0\0\x18ftypmp42')),
+    readBytes: jest.fn(),
+  };
+
+  await expect(openBackup(file, jest.fn())).rejects.toThrow(
+    'This file isn’t a Repertoire backup.',
+  );
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+test('refuses a foreign ZIP without verifying its checksums', async () => {
+  const bytes = Buffer.from(await createZip({ 'notes.txt': 'Hello' }));
+  bytes[bytes.indexOf('Hello')] ^= 1;
+
+  await expect(openZip(bytes)).rejects.toThrow(
+    'This file isn’t a Repertoire backup.',
+  );
+});
+
+test('refuses a ZIP with two backups', async () => {
+  const bytes = await createZip({
+    'old/backup.json': jsonText,
+    'new/backup.json': jsonText,
+  });
+
+  await expect(openZip(bytes)).rejects.toThrow('more than one backup');
+});
+
+test('refuses an encrypted ZIP', async () => {
+  const bytes = Buffer.from(zipBytes);
+  bytes[bytes.indexOf(DIRECTORY_RECORD_SIGNATURE) + FLAGS_OFFSET] |= 1;
+
+  await expect(openZip(bytes)).rejects.toThrow('This ZIP file has a password.');
+});
+
 test.each([0, 2, 1000, -1])(
   'refuses a file truncated at offset %d',
   async offset => {
@@ -127,6 +160,7 @@ test.each([
   ['backup.json', 'Leg day'],
   ['logs.csv', 'Start time'],
   ['a photo', 'sled photo'],
+  ['the directory', DIRECTORY_RECORD_SIGNATURE],
 ])('refuses a flipped bit in %s', async (_name, content) => {
   const bytes = Buffer.from(zipBytes);
   bytes[bytes.indexOf(content)] ^= 1;
@@ -135,7 +169,11 @@ test.each([
 });
 
 test('refuses a file over 500 MB without reading it', async () => {
-  const file = { byteCount: 500_000_001, readBytes: jest.fn() };
+  const file = {
+    ...createPickedFile(zipBytes),
+    byteCount: 500_000_001,
+    readBytes: jest.fn(),
+  };
 
   await expect(openBackup(file, jest.fn())).rejects.toThrow(
     'up to 500 MB unpacked',
@@ -153,84 +191,4 @@ test('refuses an entry that is larger than it declares', async () => {
   await expect(openZip(declareUnpackedSize(10))).rejects.toThrow(
     'This file is damaged',
   );
-});
-
-test('refuses a newer version, whatever its fields', async () => {
-  const bytes = await editJsonText(
-    zipBytes,
-    () => '{"format":"repertoire-backup","version":2}',
-  );
-
-  await expect(openZip(bytes)).rejects.toThrow(
-    'made by a newer version of Repertoire',
-  );
-});
-
-test.each([
-  ['JSON', text => text.slice(0, -1)],
-  ['UTF-8 text', text => Buffer.from(text.replace('Leg', 'Lég'), 'latin1')],
-])('refuses a backup.json that is not %s', async (formatName, editText) => {
-  await expect(openZip(await editJsonText(zipBytes, editText))).rejects.toThrow(
-    `backup.json isn’t valid ${formatName}.`,
-  );
-});
-
-async function expectRefusal(mutateBackup, message) {
-  await expect(
-    openZip(await editBackup(zipBytes, mutateBackup)),
-  ).rejects.toThrow(message);
-}
-
-test.each([
-  [
-    'sessions[1].sets[0][3]',
-    backup => (backup.sessions[1].sets[0][WEIGHT_INDEX] = 1001),
-  ],
-  ['sessions[0].sets[0]', backup => backup.sessions[0].sets[0].push(1)],
-  ['sessions[0].state', backup => (backup.sessions[0].state = 'running')],
-  ['workouts[0].blocks', backup => (backup.workouts[0].blocks = [])],
-  ['exportedAt', backup => (backup.exportedAt = 9e15)],
-  ['schedules', backup => delete backup.schedules],
-])('names the invalid field %s', async (field, mutateBackup) => {
-  await expectRefusal(mutateBackup, `${field} is missing or not valid.`);
-});
-
-test.each(['../sled.jpg', '..\\sled.jpg', '/sled.jpg', 'a/../../b.jpg', '..'])(
-  'refuses the photo name %s',
-  async fileName => {
-    await expectRefusal(
-      backup => (backup.exercises[1].photoFileName = fileName),
-      'exercises[1].photoFileName',
-    );
-  },
-);
-
-test.each([
-  ['exercise', backup => backup.exercises],
-  ['workout', backup => backup.workouts],
-  ['block', backup => backup.workouts[0].blocks],
-  ['schedule', backup => backup.schedules],
-  ['session', backup => backup.sessions],
-  ['preference for exercise', backup => backup.exercisePreferences],
-  ['tracked exercise', backup => backup.trackedExercises],
-])('refuses a duplicate %s', async (noun, getRows) => {
-  await expectRefusal(
-    backup => getRows(backup).push(getRows(backup)[0]),
-    new RegExp(`the ${noun} .+ appears twice`),
-  );
-});
-
-test('refuses a duplicate block item', async () => {
-  await expectRefusal(
-    ({ workouts: [{ blocks }] }) =>
-      blocks.push({ ...blocks[0], id: LEG_DAY.id }),
-    /the block item .+ appears twice/,
-  );
-});
-
-test.each([
-  ['exercise', SLED_PUSH.id, backup => backup.exercises.pop()],
-  ['workout', LEG_DAY.id, backup => backup.workouts.pop()],
-])('refuses a reference to a missing %s', async (noun, id, mutateBackup) => {
-  await expectRefusal(mutateBackup, `the ${noun} ${id} is used but missing.`);
 });

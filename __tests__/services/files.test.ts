@@ -58,6 +58,12 @@ test('returns the size and the bytes of the picked file', async () => {
   expect([file.byteCount, await file.readBytes()]).toEqual([3, BYTES]);
 });
 
+test('reads the first bytes of the picked file', async () => {
+  const file = await files.pickFile();
+
+  expect(await file.readFirstBytes(2)).toEqual(Uint8Array.of(1, 2));
+});
+
 test('returns null if the user cancels', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 

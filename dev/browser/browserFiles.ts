@@ -1,6 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { Files } from '../../src/services/files';
 
+async function readBlob(blob: Blob): Promise<Uint8Array> {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 /** A download stands in for the system share. */
 export function createBrowserFiles(): Files {
   const link = document.createElement('a');
@@ -20,7 +24,8 @@ export function createBrowserFiles(): Files {
       }
       return {
         byteCount: file.size,
-        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        readBytes: () => readBlob(file),
+        readFirstBytes: maxByteCount => readBlob(file.slice(0, maxByteCount)),
       };
     },
     deleteTemporaryFiles: async () => URL.revokeObjectURL(link.href),

@@ -8,7 +8,11 @@ interface FakeFiles extends Files {
 }
 
 export function createPickedFile(bytes: Uint8Array): PickedFile {
-  return { byteCount: bytes.length, readBytes: async () => bytes };
+  return {
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
+    readFirstBytes: async maxByteCount => bytes.subarray(0, maxByteCount),
+  };
 }
 
 export function createFakeFiles(): FakeFiles {

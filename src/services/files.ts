@@ -1,10 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 export interface PickedFile {
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
+  readFirstBytes(maxByteCount: number): Promise<Uint8Array>;
 }
 
 export interface Files {
@@ -27,6 +28,21 @@ function deleteCacheDirectory(directoryName: string): void {
   }
 }
 
+function toPickedFile(file: File): PickedFile {
+  return {
+    byteCount: file.size,
+    readBytes: () => file.bytes(),
+    async readFirstBytes(maxByteCount) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        return handle.readBytes(maxByteCount);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
 export const files: Files = {
   async shareZipFile(fileName, zipBytes) {
     // The file outlives shareAsync, since the receiving app may read it later.
@@ -44,11 +60,7 @@ export const files: Files = {
     deleteCacheDirectory(PICKER_DIRECTORY_NAME);
     // Android's providers label ZIP files inconsistently.
     const { assets } = await getDocumentAsync({ type: '*/*' });
-    if (!assets) {
-      return null;
-    }
-    const file = new File(assets[0].uri);
-    return { byteCount: file.size, readBytes: () => file.bytes() };
+    return assets ? toPickedFile(new File(assets[0].uri)) : null;
   },
   async deleteTemporaryFiles() {
     deleteCacheDirectory(EXPORT_DIRECTORY_NAME);

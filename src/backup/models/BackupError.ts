@@ -3,11 +3,13 @@ import { MAX_ARCHIVE_MB } from './archive';
 
 const MESSAGES = {
   foreign:
-    'This file isn’t a Repertoire backup. Choose the ZIP file that Export data made.',
+    'This file isn’t a Repertoire backup. Choose the ZIP file that Export data made. Its name starts with “repertoire”.',
   truncated:
     'This file is incomplete: its end is missing. Copy or download it again.',
   corrupted:
     'This file is damaged: its contents don’t match their checksums. Try another copy.',
+  encrypted:
+    'This ZIP file has a password. Unzip it, then zip it again without one.',
   ambiguous:
     'This ZIP file holds more than one backup. Zip only the one you want to restore.',
   newerVersion:

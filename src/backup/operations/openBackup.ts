@@ -11,6 +11,7 @@ import { decodeBackupJson } from '../utils/backupJson';
 import { scaleProgress, type ProgressReporter } from '../utils/progress';
 import { validateBackup } from '../utils/validateBackup';
 import { assertWithinSizeLimit, readArchive } from '../utils/zipArchive';
+import { hasZipSignature, ZIP_SIGNATURE } from '../utils/zipHeaders';
 
 export interface OpenedBackup {
   backup: Backup;
@@ -24,6 +25,10 @@ export async function openBackup(
   file: PickedFile,
   reportProgress: ProgressReporter,
 ): Promise<OpenedBackup> {
+  // A video that was picked by mistake may not fit in memory.
+  if (!hasZipSignature(await file.readFirstBytes(ZIP_SIGNATURE.length))) {
+    throw new BackupError('foreign');
+  }
   assertWithinSizeLimit(file.byteCount);
   const zipBytes = await file.readBytes();
   await reportProgress(0.2);

@@ -1,4 +1,5 @@
 import JSZip from 'jszip';
+import { sumBy } from '../../utils/collections';
 import {
   BACKUP_JSON_PATH,
   BYTES_PER_MB,
@@ -7,7 +8,7 @@ import {
 } from '../models/archive';
 import { BackupError } from '../models/BackupError';
 import type { ProgressReporter } from './progress';
-import { readUnpackedSize } from './unpackedSize';
+import { readZipDirectory } from './zipHeaders';
 
 export function assertWithinSizeLimit(byteCount: number): void {
   if (byteCount > MAX_ARCHIVE_MB * BYTES_PER_MB) {
@@ -45,33 +46,45 @@ export async function writeArchive(
   return zipBytes;
 }
 
-/** Zipping an unzipped export again can wrap it in directories. */
-function findRootPath(paths: readonly string[]): string {
-  const jsonPaths = paths.filter(
-    path => path.split('/').at(-1) === BACKUP_JSON_PATH,
-  );
-  if (jsonPaths.length > 1) {
-    throw new BackupError('ambiguous');
+/** Some Windows tools separate directories with backslashes. */
+function normalizePath(path: string): string {
+  return path.replaceAll('\\', '/');
+}
+
+function isBackupJson(path: string): boolean {
+  return normalizePath(path).split('/').at(-1) === BACKUP_JSON_PATH;
+}
+
+/** Refuses a ZIP by its directory alone, since loading a large one takes seconds. */
+function assertRestorableDirectory(zipBytes: Uint8Array): void {
+  const entries = readZipDirectory(zipBytes);
+  const jsonCount = entries.filter(({ path }) => isBackupJson(path)).length;
+  if (jsonCount !== 1) {
+    throw new BackupError(jsonCount === 0 ? 'foreign' : 'ambiguous');
   }
-  return jsonPaths.at(0)?.slice(0, -BACKUP_JSON_PATH.length) ?? '';
+  if (entries.some(entry => entry.isEncrypted)) {
+    throw new BackupError('encrypted');
+  }
+  assertWithinSizeLimit(sumBy(entries, entry => entry.unpackedSize));
 }
 
 /** Verifies every checksum. Paths are relative to the directory of backup.json. */
 export async function readArchive(
   zipBytes: Uint8Array,
 ): Promise<ArchiveEntries> {
-  assertWithinSizeLimit(readUnpackedSize(zipBytes));
+  assertRestorableDirectory(zipBytes);
   const zip = await JSZip.loadAsync(zipBytes, { checkCRC32: true }).catch(
     cause => {
       throw new BackupError('corrupted', { cause });
     },
   );
-  // Some Windows tools separate directories with backslashes.
   const files = Object.values(zip.files).map(file => ({
     file,
-    path: file.name.replaceAll('\\', '/'),
+    path: normalizePath(file.name),
   }));
-  const rootPath = findRootPath(files.map(({ path }) => path));
+  // Zipping an unzipped export again can wrap it in directories.
+  const jsonFile = files.find(({ path }) => isBackupJson(path));
+  const rootPath = jsonFile?.path.slice(0, -BACKUP_JSON_PATH.length) ?? '';
   return new Map(
     files
       .filter(({ path }) => path.startsWith(rootPath))
