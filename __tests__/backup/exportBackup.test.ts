@@ -1,9 +1,12 @@
 import JSZip from 'jszip';
+import { createCopyName } from '../../src/utils/copyName';
+import { saveWorkout } from '../../src/workouts/repositories/workoutRepository';
 import {
   addAccount,
   addActiveSession,
   addDraftsAndShareCode,
   createPopulatedDevice,
+  LEG_DAY,
   storeJson,
 } from './populatedDevice';
 import { executeSql, exportData, exportZip, openZip } from './testDevice';
@@ -71,6 +74,16 @@ test('omits an unfinished session', async () => {
   await addActiveSession(device);
 
   expect((await exportData(device)).counts.sessions).toBe(2);
+});
+
+test('exports a duplicate whose name was shortened at an emoji', async () => {
+  const prefix = 'a'.repeat(54);
+  const name = createCopyName(`${prefix}💪 day`);
+  await saveWorkout(device.database, { ...LEG_DAY, name });
+
+  const { backup } = await openZip(await exportZip(device));
+
+  expect(backup.workouts[0].name).toBe(`${prefix}💪 copy`);
 });
 
 test('reports a photo whose file is missing', async () => {
