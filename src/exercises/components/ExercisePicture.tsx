@@ -31,6 +31,8 @@ export function ExercisePicture({
     <Image
       source={source}
       recyclingKey={id}
+      // A copy in the disk cache would outlive the deletion of the photo.
+      cachePolicy="memory"
       contentFit={photoFileName ? photoFit : 'contain'}
       style={[styles.picture, !photoFileName && { margin: illustrationMargin }]}
     />
