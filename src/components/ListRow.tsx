@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   titleColor?: string;
+  /** The default is `label` if the row has `leading` and `subtitle`. */
+  titleVariant?: 'body' | 'label';
   subtitle?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
@@ -26,6 +28,7 @@ export function ListRow({
   subtitle,
   value,
   leading,
+  titleVariant = leading && subtitle ? 'label' : 'body',
   onPress,
   trailing = onPress && (
     <Icon name="chevron-right" color={colors.secondaryText} />
@@ -37,11 +40,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText
-          variant={leading && subtitle ? 'label' : 'body'}
-          color={titleColor}
-          numberOfLines={2}
-        >
+        <AppText variant={titleVariant} color={titleColor} numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(subtitle) && <Caption>{subtitle}</Caption>}

@@ -27,6 +27,7 @@ export function MenuList({ content, onClose }: MenuListProps): ReactElement {
                   role={isSelected === undefined ? 'button' : 'radio'}
                   isChecked={isSelected}
                   title={label}
+                  titleVariant="body"
                   subtitle={subtitle}
                   titleColor={color}
                   leading={icon && <Icon name={icon} color={color} />}

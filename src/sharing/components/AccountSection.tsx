@@ -29,6 +29,7 @@ export function AccountSection({
         <ListCard>
           <ListRow
             title="Sign in"
+            titleVariant="body"
             subtitle="Only needed to share your workouts"
             leading={accountIcon}
             onPress={onSignIn}
@@ -39,6 +40,7 @@ export function AccountSection({
         <ListCard>
           <ListRow
             title={account.email}
+            titleVariant="body"
             subtitle="Signed in"
             leading={accountIcon}
           />

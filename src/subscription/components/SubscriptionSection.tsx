@@ -34,6 +34,7 @@ export function SubscriptionSection(): ReactElement {
       <ListCard>
         <ListRow
           title={PLAN_NAME}
+          titleVariant="body"
           subtitle={describeEntitlement(entitlement, now)}
           leading={<Icon name="star-four-points" color={accent.color} />}
           onPress={isActive ? undefined : paywall.openSheet}
