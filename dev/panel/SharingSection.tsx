@@ -54,6 +54,7 @@ export function SharingSection({
           title="Delay"
           trailing={
             <SegmentedControl
+              isCompact
               label="Delay"
               options={DELAYS_SEC}
               getLabel={delaySec => `${delaySec} s`}

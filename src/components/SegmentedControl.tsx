@@ -9,6 +9,8 @@ interface SegmentedControlProps<Option extends string> {
   options: readonly Option[];
   getLabel?: (option: Option) => string;
   selectedOption: Option;
+  /** As wide as its labels, for the end of a row. Otherwise it fills its parent. */
+  isCompact?: boolean;
   onSelect: (option: Option) => unknown;
 }
 
@@ -17,6 +19,7 @@ export function SegmentedControl<Option extends string>({
   options,
   getLabel = String,
   selectedOption,
+  isCompact = false,
   onSelect,
 }: SegmentedControlProps<Option>): ReactElement {
   return (
@@ -29,7 +32,7 @@ export function SegmentedControl<Option extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isCompact && styles.stretched]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -54,7 +57,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.field,
   },
-  touchTarget: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
+  touchTarget: { padding: spacing.xs },
+  stretched: { flexGrow: 1, flexShrink: 1 },
   segment: {
     alignItems: 'center',
     justifyContent: 'center',

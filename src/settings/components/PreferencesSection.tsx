@@ -21,6 +21,7 @@ export function PreferencesSection(): ReactElement {
           leading={<Icon name="weight" color={weight.color} />}
           trailing={
             <SegmentedControl
+              isCompact
               label="Weight unit"
               options={settingsSchema.shape.weightUnit.options}
               selectedOption={settings.weightUnit}
@@ -33,6 +34,7 @@ export function PreferencesSection(): ReactElement {
           leading={<Icon name="map-marker-distance" color={distance.color} />}
           trailing={
             <SegmentedControl
+              isCompact
               label="Distance unit"
               options={settingsSchema.shape.distanceUnit.options}
               selectedOption={settings.distanceUnit}
