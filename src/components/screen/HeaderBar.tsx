@@ -23,37 +23,38 @@ export function HeaderBar({
   leading,
   actions,
 }: HeaderBarProps): ReactElement {
-  // Yoga has no min-content width, so each side is measured.
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
+  const sideWidth = Math.max(leadingWidth, actionsWidth);
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isTitleVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
   return (
     <View style={styles.bar}>
-      <View style={[styles.start, { minWidth: leadingWidth }]}>
-        <View
-          style={styles.buttons}
-          onLayout={event => setLeadingWidth(event.nativeEvent.layout.width)}
-        >
-          {leading}
-        </View>
-      </View>
-      <Animated.View
-        aria-hidden={!isTitleVisible}
-        style={[styles.title, fadeStyle]}
+      <View
+        style={styles.buttons}
+        onLayout={event => setLeadingWidth(event.nativeEvent.layout.width)}
       >
-        <AppText role="heading" variant="headline" numberOfLines={1}>
-          {title}
-        </AppText>
-      </Animated.View>
-      <View style={[styles.end, { minWidth: actionsWidth }]}>
-        <View
-          style={styles.buttons}
-          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+        {leading}
+      </View>
+      {/* A spacer on the narrower side makes up the difference in width. */}
+      <View style={styles.titleArea}>
+        <View style={[styles.spacer, { width: sideWidth - leadingWidth }]} />
+        <Animated.View
+          aria-hidden={!isTitleVisible}
+          style={[styles.title, fadeStyle]}
         >
-          {actions}
-        </View>
+          <AppText role="heading" variant="headline" numberOfLines={1}>
+            {title}
+          </AppText>
+        </Animated.View>
+        <View style={[styles.spacer, { width: sideWidth - actionsWidth }]} />
+      </View>
+      <View
+        style={styles.buttons}
+        onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+      >
+        {actions}
       </View>
     </View>
   );
@@ -67,8 +68,8 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget + 2 * spacing.sm,
     paddingHorizontal: spacing.screenMargin,
   },
-  start: { flex: 1, flexDirection: 'row' },
-  end: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  title: { flexShrink: 1, maxWidth: '60%' },
+  titleArea: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  spacer: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });
