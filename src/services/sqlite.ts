@@ -1,10 +1,17 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../database/connection';
 
 const DATABASE_FILE_NAME = 'repertoire.db';
 
+/**
+ * Opened once per process. On Android, all handles of a file share one native
+ * connection, which closes as soon as any of them is garbage-collected.
+ */
+let openedDatabase: SQLiteDatabase | undefined;
+
 export async function openSqlConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  openedDatabase ??= await openDatabaseAsync(DATABASE_FILE_NAME);
+  const database = openedDatabase;
   return {
     executeScript: sql => database.execAsync(sql),
     async executeStatement(sql, parameters) {
