@@ -22,6 +22,8 @@ export function AppText({
         textStyles[variant],
         { color },
         isCentered && { textAlign: 'center' },
+        // iOS shrinks text to 4 pt if a fixed line height exceeds its rounded frame.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
       {...textProps}
