@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { accent, colors } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { Badge } from '../Badge';
@@ -38,7 +38,6 @@ export function WheelField<Value>({
   const [draft, setDraft] = useState(value);
 
   function editValue(): void {
-    Keyboard.dismiss();
     setDraft(value);
     openSheet();
   }

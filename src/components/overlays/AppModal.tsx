@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -50,6 +50,14 @@ export function AppModal({
   const animation = placement === 'bottom' && !isMotionReduced ? SLIDE : FADE;
   // On iOS, onModalHide fires before the native dismissal has finished.
   const closedEvent = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
+  // A keyboard that is already open would cover the modal.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
   return (
     <Modal
       isVisible={isVisible}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Caption } from '../../../components/Caption';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -47,10 +46,7 @@ export function OptionsRow<Option extends string>({
         title={title}
         subtitle={isList && summary}
         value={isList ? undefined : summary}
-        onPress={() => {
-          Keyboard.dismiss();
-          openSheet();
-        }}
+        onPress={openSheet}
       />
       <Sheet {...sheetProps}>
         <SheetPage

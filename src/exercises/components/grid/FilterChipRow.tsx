@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { HorizontalScroll } from '../../../components/HorizontalScroll';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -24,7 +23,6 @@ export function FilterChipRow({
   const { sheetProps, openSheet } = useSheet();
 
   function openFacet(facetName: FacetName): void {
-    Keyboard.dismiss();
     setSheetFacetName(facetName);
     openSheet();
   }
