@@ -71,6 +71,7 @@ export function NumberField({
     <TextField
       label={label}
       isLabelHidden
+      isCentered
       value={input?.text ?? formatValue(value)}
       isInvalid={isInvalid}
       error={setRowErrors ? undefined : error}
@@ -90,9 +91,5 @@ export function NumberField({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    paddingHorizontal: spacing.xs,
-    fontFamily: fonts.semiBold,
-    textAlign: 'center',
-  },
+  input: { paddingHorizontal: spacing.xs, fontFamily: fonts.semiBold },
 });

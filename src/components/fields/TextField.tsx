@@ -1,5 +1,11 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import {
   accent,
   colors,
@@ -12,10 +18,19 @@ import {
 import { Caption } from '../Caption';
 import { FieldError } from './FieldError';
 
+/**
+ * On Android, a centred single-line input can scroll sideways, so it keeps a drag
+ * from scrolling the screen. A multiline input cannot.
+ */
+const CENTERED_INPUT_PROPS = Platform.select<TextInputProps>({
+  android: { multiline: true, submitBehavior: 'blurAndSubmit' },
+});
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Leaves `label` to screen readers, where the context makes it obvious. */
   isLabelHidden?: boolean;
+  isCentered?: boolean;
   error?: string;
   /** Marks the field when its message is shown elsewhere. */
   isInvalid?: boolean;
@@ -25,6 +40,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden = false,
+  isCentered = false,
   error,
   isInvalid = Boolean(error),
   style,
@@ -55,10 +71,12 @@ export function TextField({
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
+          isCentered && styles.centered,
           isFocused && styles.focused,
           isInvalid && styles.invalid,
           style,
         ]}
+        {...(isCentered && CENTERED_INPUT_PROPS)}
         {...inputProps}
       />
       <FieldError message={error} />
@@ -85,6 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
+  centered: { textAlign: 'center' },
   focused: { borderColor: accent.color },
   invalid: { borderColor: colors.destructive },
 });
