@@ -71,12 +71,16 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.card,
   },
-  picker: { minHeight: sizes.tabBar, borderWidth: 0 },
+  picker: {
+    minHeight: sizes.tabBar,
+    borderWidth: 0,
+    backgroundColor: colors.card,
+  },
+  // Has no background, which on Android would cover the drop-down arrow.
   option: {
     fontFamily: fonts.semiBold,
     fontSize: textStyles.section.fontSize,
     textAlign: 'center',
     color: colors.text,
-    backgroundColor: colors.card,
   },
 });
