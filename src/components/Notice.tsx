@@ -29,7 +29,7 @@ export function Notice({
         <Icon name={icon} color={color} />
         <AppText
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="callout"
           style={styles.message}
         >

@@ -30,7 +30,11 @@ export function Stepper({
         isDisabled={count <= 1}
         onPress={() => onChange(count - 1)}
       />
-      <AppText variant="label" color={accent.color} aria-live="polite">
+      <AppText
+        variant="label"
+        color={accent.color}
+        accessibilityLiveRegion="polite"
+      >
         {formatCount(count, noun)}
       </AppText>
       <IconButton

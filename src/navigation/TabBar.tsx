@@ -5,7 +5,7 @@ import {
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -18,6 +18,12 @@ const TABS: Record<string, { label: string; icon: IconName }> = {
   LogsTab: { label: 'Logs', icon: 'chart-line' },
   SettingsTab: { label: 'Settings', icon: 'cog' },
 };
+
+/** iOS has no trait for `tablist`, and Android rejects `tabbar`. */
+const BAR_ROLE_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 export function TabBar({
   state,
@@ -41,7 +47,7 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
-      <View role="tablist" style={styles.bar}>
+      <View {...BAR_ROLE_PROPS} style={styles.bar}>
         <BlurView tint="dark" intensity={20} style={StyleSheet.absoluteFill} />
         {state.routes.map((route, index) => {
           const { label, icon } = TABS[route.name];

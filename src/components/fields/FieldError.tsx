@@ -11,7 +11,11 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
     return null;
   }
   return (
-    <Caption role="alert" aria-live="polite" color={colors.destructive}>
+    <Caption
+      role="alert"
+      accessibilityLiveRegion="polite"
+      color={colors.destructive}
+    >
       {message}
     </Caption>
   );

@@ -24,7 +24,7 @@ export function MatchStatus({
       message={`${NOT_ENOUGH_EXERCISES_MESSAGE}. ${suggestWiderFilter(request)}`}
     />
   ) : (
-    <Caption isCentered aria-live="polite">
+    <Caption isCentered accessibilityLiveRegion="polite">
       {formatMatchCount(matchCount)}
     </Caption>
   );

@@ -21,7 +21,11 @@ export function ResultBar({
 }: ResultActionProps & { matchCount: number }): ReactElement {
   return (
     <View style={styles.bar}>
-      <Caption variant="callout" aria-live="polite" style={styles.count}>
+      <Caption
+        variant="callout"
+        accessibilityLiveRegion="polite"
+        style={styles.count}
+      >
         {formatCount(matchCount, 'exercise')}
       </Caption>
       {newName !== undefined && (
