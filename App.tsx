@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ReminderReconciler } from './src/calendar/components/ReminderReconciler';
 import { DialogProvider } from './src/components/overlays/DialogProvider';
 import { ToastHost } from './src/components/overlays/ToastHost';
@@ -16,28 +15,27 @@ import { StartupScreen } from './src/screens/StartupScreen';
 import type { Services } from './src/services/services';
 import { SessionProvider } from './src/timer/components/SessionProvider';
 
+/** Needs a SafeAreaProvider that fills the window, because its modals do. */
 export function App({ services }: { services: Services }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
-      <SafeAreaProvider>
-        <ServicesContext value={services}>
-          <QueryClientProvider client={queryClient}>
-            <RetryBoundary>
-              <StartupScreen>
-                <ReminderReconciler />
-                <SessionProvider>
-                  <DialogProvider>
-                    <RootNavigator />
-                  </DialogProvider>
-                </SessionProvider>
-              </StartupScreen>
-            </RetryBoundary>
-          </QueryClientProvider>
-        </ServicesContext>
-        <ToastHost />
-      </SafeAreaProvider>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={queryClient}>
+          <RetryBoundary>
+            <StartupScreen>
+              <ReminderReconciler />
+              <SessionProvider>
+                <DialogProvider>
+                  <RootNavigator />
+                </DialogProvider>
+              </SessionProvider>
+            </StartupScreen>
+          </RetryBoundary>
+        </QueryClientProvider>
+      </ServicesContext>
+      <ToastHost />
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';
 import { unavailableBilling } from './src/services/billing';
 import { createDeviceServices } from './src/services/deviceServices';
@@ -14,4 +15,6 @@ const services: Services = {
   shareApi: createShareApi(process.env.EXPO_PUBLIC_API_URL),
 };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(SafeAreaProvider, null, createElement(App, { services })),
+);
