@@ -10,6 +10,7 @@ import {
 } from '../../src/exercises/repositories/exerciseRepository';
 import { DEFAULT_CRITERIA } from '../../src/generator/models/criteria';
 import { setTracked } from '../../src/logs/repositories/trackedExerciseRepository';
+import { nameSchema } from '../../src/utils/textSchemas';
 import { COLOR_TAGS } from '../../src/workouts/models/workout';
 import { saveWorkout } from '../../src/workouts/repositories/workoutRepository';
 import {
@@ -33,7 +34,9 @@ const textArbitrary = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 20 }),
   fc.constantFrom('=1+1', 'a, "b"\r\nc', ']}', 'Björn’s 💪'),
 );
-const nameArbitrary = textArbitrary.map(text => text.trim() || 'Unnamed');
+const nameArbitrary = textArbitrary
+  .map(text => text.trim())
+  .filter(name => nameSchema.safeParse(name).success);
 const SET_VALUE_ARBITRARIES = {
   reps: fc.option(fc.nat(9999)),
   weight: fc.option(fc.double({ min: 0, max: 1000, noNaN: true })),

@@ -71,7 +71,7 @@ describe('validation', () => {
   test.each([
     ['another version', { version: 2 }, 'payload/version'],
     ['a long name', { name: 'a'.repeat(61) }, 'up to 60 characters'],
-    ['U+0000 in its name', { name: 'a\0' }, 'U+0000'],
+    ['U+0000 in its name', { name: 'a\0' }, 'unreadable character'],
     ['no blocks', { blocks: [] }, 'payload/blocks'],
     ['201 blocks', { blocks: Array(201).fill(payload.blocks[0]) }, '200'],
     [

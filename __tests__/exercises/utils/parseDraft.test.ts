@@ -33,6 +33,12 @@ test('collapses the spaces in a name', () => {
 test.each([
   ['name', '   ', 'Enter a name'],
   ['name', 'a'.repeat(61), 'A name can have up to 60 characters'],
+  ['name', '\0Sled', 'This name has an unreadable character. Type it again'],
+  [
+    'name',
+    'Sled \ud83d',
+    'This name has an unreadable character. Type it again',
+  ],
   ['aliases', `Sled, ${'a'.repeat(61)}`, 'A name can have up to 60 characters'],
   ['notes', 'a'.repeat(2001), 'Notes can have up to 2,000 characters'],
   [

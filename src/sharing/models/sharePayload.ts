@@ -32,8 +32,7 @@ export type SharedExercise = z.infer<typeof sharedExerciseSchema>;
 
 const payloadFieldsSchema = z.object({
   version: z.literal(PAYLOAD_VERSION),
-  // PostgreSQL's text type cannot store U+0000.
-  name: nameSchema.refine(name => !name.includes('\0'), 'Contains U+0000'),
+  name: nameSchema,
   color: z.enum(COLOR_TAGS),
   blocks: z.array(blockTemplateSchema).min(1).max(MAX_BLOCK_COUNT),
   exercises: z
