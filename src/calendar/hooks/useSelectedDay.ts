@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { toLocalDate, type LocalDate } from '../../utils/localDate';
 import { getMonthStart } from '../utils/calendarDays';
 import { useNow } from './useNow';
@@ -18,9 +18,11 @@ export function useSelectedDay(): DaySelection {
   const [otherDate, setOtherDate] = useState<LocalDate | null>(null);
   const selectedDate = otherDate ?? today;
 
-  function selectDate(localDate: LocalDate): void {
-    setOtherDate(localDate === today ? null : localDate);
-  }
+  const selectDate = useCallback(
+    (localDate: LocalDate) =>
+      setOtherDate(localDate === today ? null : localDate),
+    [today],
+  );
 
   function shiftMonth(monthOffset: number): void {
     const monthStart = getMonthStart(selectedDate, monthOffset);

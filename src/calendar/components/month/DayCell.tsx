@@ -1,91 +1,24 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import {
-  accent,
-  colors,
-  radii,
-  sizes,
-  spacing,
-} from '../../../constants/theme';
-import { formatDay } from '../../../utils/formatDate';
 import { useMonthGrid } from '../../hooks/MonthGridContext';
-import { markerStyles } from './markerStyles';
+import { DayButton } from './DayButton';
 
-const CIRCLE_SIZE = sizes.touchTarget - spacing.xs;
-
-/** Keeps a contrast of 3:1 against the card. */
-const PAST_RING_OPACITY = 0.55;
-
-/** Two digits at this scale still fit inside the ring. */
-const MAX_DAY_FONT_SCALE = 1.3;
-
+/** Selects one day's state, so that only the days that change render again. */
 export function DayCell({ date }: { date?: DateData }): ReactElement | null {
   const { month, selection } = useMonthGrid();
   if (!date) {
     return null;
   }
-  const { today, selectedDate, selectDate } = selection;
   const localDate = date.dateString;
-  const isToday = localDate === today;
-  const isSelected = localDate === selectedDate;
-  const isTrained = month.trainedDays.includes(localDate);
-  const isScheduled = month.scheduledDays.includes(localDate);
-  const labelParts = [
-    formatDay(localDate, 'long', today),
-    isToday && 'today',
-    isTrained && 'trained',
-    isScheduled && 'scheduled',
-  ];
-
   return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      aria-selected={isSelected}
-      onPress={() => selectDate(localDate)}
-      style={styles.cell}
-    >
-      <View style={[styles.circle, isSelected && styles.selectedCircle]}>
-        {isScheduled && (
-          <View
-            style={[
-              StyleSheet.absoluteFill,
-              markerStyles.ring,
-              localDate < today && styles.pastRing,
-            ]}
-          />
-        )}
-        <AppText
-          variant={isToday || isSelected ? 'headline' : 'body'}
-          color={isToday ? accent.color : colors.text}
-          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
-        >
-          {date.day}
-        </AppText>
-        {isTrained && <View style={[markerStyles.dot, styles.dot]} />}
-      </View>
-    </Touchable>
+    <DayButton
+      localDate={localDate}
+      dayOfMonth={date.day}
+      today={selection.today}
+      isSelected={localDate === selection.selectedDate}
+      isTrained={month.trainedDays.includes(localDate)}
+      isScheduled={month.scheduledDays.includes(localDate)}
+      onSelect={selection.selectDate}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  cell: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    height: sizes.touchTarget,
-  },
-  circle: {
-    width: CIRCLE_SIZE,
-    height: CIRCLE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    overflow: 'hidden',
-  },
-  selectedCircle: { backgroundColor: colors.control },
-  pastRing: { opacity: PAST_RING_OPACITY },
-  dot: { position: 'absolute', bottom: spacing.xs },
-});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +12,8 @@ import {
 import { DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 import { MonthLegend } from './MonthLegend';
+
+const MemoizedCalendar = memo(Calendar);
 
 const CALENDAR_THEME = {
   calendarBackground: colors.transparent,
@@ -37,7 +39,7 @@ export function MonthGrid(state: MonthGridState): ReactElement {
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
       <Card style={styles.card}>
         <MonthGridContext value={state}>
-          <Calendar
+          <MemoizedCalendar
             hideExtraDays
             // Despite its name, the calendar follows every change of this prop.
             initialDate={state.month.monthStart}
