@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { colors, sizes } from '../constants/theme';
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = sizes.icon,
   color = colors.text,
@@ -19,4 +19,4 @@ export function Icon({
   return (
     <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
   );
-}
+});
