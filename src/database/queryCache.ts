@@ -41,5 +41,9 @@ export async function invalidateEntities(
     meta?: { entities: readonly Entity[] };
   }): boolean => entities.some(entity => query.meta?.entities.includes(entity));
   queryClient.removeQueries({ predicate: isAffected, type: 'inactive' });
+  // invalidateQueries restarts a running refetch, but not a running first load.
+  await queryClient.cancelQueries({
+    predicate: query => isAffected(query) && query.state.data === undefined,
+  });
   await queryClient.invalidateQueries({ predicate: isAffected });
 }
