@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { showErrorToast } from '../../components/toast';
 import { useDatabase } from '../../contexts/DatabaseContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useDatabaseQueryOptions } from '../../hooks/useDatabaseQuery';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useReminderPermission } from '../hooks/useReminderPermission';
 import { SCHEDULES_QUERY } from '../hooks/useSchedules';
@@ -20,11 +21,9 @@ export function ReminderReconciler(): null {
   );
   const { permission, refreshPermission } = useReminderPermission();
   // useSchedules throws on a failed read, which here would unmount the app.
-  const { data: schedules } = useQuery({
-    queryKey: SCHEDULES_QUERY.key,
-    queryFn: () => SCHEDULES_QUERY.read(database),
-    meta: { entities: SCHEDULES_QUERY.entities },
-  });
+  const { data: schedules } = useQuery(
+    useDatabaseQueryOptions(SCHEDULES_QUERY),
+  );
 
   useEffect(() => {
     if (schedules && permission) {
