@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressButton } from '../support/appDriver';
+import { flushUpdates, launchApp, pressButton } from '../support/appDriver';
 import { createTestServices } from '../support/testServices';
 
 test('opens with five tabs', async () => {
@@ -48,4 +48,19 @@ test('asks for an update when the database is from a newer release', async () =>
   await launchApp({ services });
 
   expect(screen.getByText('Update Repertoire')).toBeVisible();
+});
+
+test('keeps the exercise library loaded for a screen that opens an hour later', async () => {
+  const services = await launchApp();
+  await flushUpdates(3_600_000);
+  const connection = await services.openSqlConnection();
+  const executeStatement = jest.spyOn(connection, 'executeStatement');
+
+  await pressButton('New workout');
+
+  expect(screen.getByText('No exercises yet')).toBeVisible();
+  expect(executeStatement).not.toHaveBeenCalledWith(
+    expect.stringContaining('"instructions"'),
+    expect.anything(),
+  );
 });

@@ -8,7 +8,10 @@ import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/screen/Screen';
 import { ScreenList } from '../components/screen/ScreenList';
 import { accent, spacing } from '../constants/theme';
+import { EXERCISE_LIBRARY_QUERY } from '../exercises/hooks/useExerciseLibrary';
+import { EXERCISE_PREFERENCES_QUERY } from '../exercises/hooks/useExercisePreferences';
 import { GenerateSheet } from '../generator/components/GenerateSheet';
+import { useQueryPreload } from '../hooks/useDatabaseQuery';
 import { useSheet } from '../hooks/useSheet';
 import { useRootNavigation } from '../navigation/hooks/useRootNavigation';
 import { useWorkoutEditorNavigation } from '../navigation/hooks/useWorkoutEditorNavigation';
@@ -22,6 +25,9 @@ export function WorkoutsScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const { items, loadNextPage } = useWorkoutSummaries({ searchText });
   const generateSheet = useSheet();
+  // The editor and the player need these. The list loads first, for the launch.
+  useQueryPreload(EXERCISE_LIBRARY_QUERY, items !== undefined);
+  useQueryPreload(EXERCISE_PREFERENCES_QUERY, items !== undefined);
 
   const emptyState = searchText ? (
     <EmptyState

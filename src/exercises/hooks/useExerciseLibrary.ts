@@ -1,11 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import {
+  useDatabaseQuery,
+  type DatabaseQuery,
+} from '../../hooks/useDatabaseQuery';
 import { indexById } from '../../utils/collections';
 import type { Exercise } from '../models/exercise';
 import {
   listBuiltInExercises,
   listCustomExercises,
 } from '../repositories/exerciseRepository';
+import { getLibraryIndex } from '../utils/libraryIndex';
 
 export interface ExerciseLibrary {
   /** The exercises on offer: all but the deleted ones. */
@@ -32,20 +35,27 @@ function createExerciseLibrary(allExercises: Exercise[]): ExerciseLibrary {
   };
 }
 
+export const EXERCISE_LIBRARY_QUERY: DatabaseQuery<ExerciseLibrary> = {
+  key: ['exerciseLibrary'],
+  entities: ['exercises'],
+  read: async (database, queryClient) => {
+    // Built-in rows change only at startup, so no write invalidates them.
+    const builtInExercises = await queryClient.fetchQuery({
+      queryKey: ['builtInExercises'],
+      queryFn: () => listBuiltInExercises(database),
+      gcTime: Infinity,
+    });
+    const customExercises = await listCustomExercises(database);
+    const library = createExerciseLibrary([
+      ...builtInExercises,
+      ...customExercises,
+    ]);
+    // Fills the index cache, which would otherwise delay a grid's first render.
+    getLibraryIndex(library.exercises);
+    return library;
+  },
+};
+
 export function useExerciseLibrary(): ExerciseLibrary | undefined {
-  const queryClient = useQueryClient();
-  return useDatabaseQuery({
-    key: ['exerciseLibrary'],
-    entities: ['exercises'],
-    read: async database => {
-      // Built-in rows change only at startup, so no write invalidates them.
-      const builtInExercises = await queryClient.fetchQuery({
-        queryKey: ['builtInExercises'],
-        queryFn: () => listBuiltInExercises(database),
-        gcTime: Infinity,
-      });
-      const customExercises = await listCustomExercises(database);
-      return createExerciseLibrary([...builtInExercises, ...customExercises]);
-    },
-  });
+  return useDatabaseQuery(EXERCISE_LIBRARY_QUERY);
 }

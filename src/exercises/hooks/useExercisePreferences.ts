@@ -1,4 +1,7 @@
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import {
+  useDatabaseQuery,
+  type DatabaseQuery,
+} from '../../hooks/useDatabaseQuery';
 import {
   useDatabaseWrite,
   type BoundWrite,
@@ -18,8 +21,8 @@ function toExerciseIds(preferences: ExercisePreference[]): Set<string> {
   return new Set(preferences.map(preference => preference.exerciseId));
 }
 
-export function useExercisePreferences(): ExercisePreferenceIds | undefined {
-  return useDatabaseQuery({
+export const EXERCISE_PREFERENCES_QUERY: DatabaseQuery<ExercisePreferenceIds> =
+  {
     key: ['exercisePreferences'],
     entities: ['exercisePreferences'],
     read: async database => {
@@ -29,7 +32,10 @@ export function useExercisePreferences(): ExercisePreferenceIds | undefined {
         excludedIds: toExerciseIds(rows.filter(row => row.isExcluded)),
       };
     },
-  });
+  };
+
+export function useExercisePreferences(): ExercisePreferenceIds | undefined {
+  return useDatabaseQuery(EXERCISE_PREFERENCES_QUERY);
 }
 
 export function useUpdateExercisePreference(): BoundWrite<

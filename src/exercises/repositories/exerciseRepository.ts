@@ -1,4 +1,4 @@
-import { eq, inArray, isNotNull } from 'drizzle-orm';
+import { eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import {
   exercisePreferences,
@@ -9,6 +9,8 @@ import type {
   ExercisePreference,
   ExerciseSummary,
 } from '../models/exercise';
+
+const CUSTOM_PAGE_SIZE = 250;
 
 /** Selects an ExerciseSummary, also in the joins of other repositories. */
 export const EXERCISE_SUMMARY_COLUMNS = {
@@ -30,14 +32,23 @@ export async function listBuiltInExercises(
   return database.select().from(exercises).where(eq(exercises.isBuiltIn, true));
 }
 
-/** Includes deleted exercises. */
+/** Includes deleted exercises. Taps and other queries run between its pages. */
 export async function listCustomExercises(
   database: Queryable,
 ): Promise<Exercise[]> {
-  return database
-    .select()
-    .from(exercises)
-    .where(eq(exercises.isBuiltIn, false));
+  const customExercises: Exercise[] = [];
+  let page;
+  do {
+    page = await database
+      .select()
+      .from(exercises)
+      .where(eq(exercises.isBuiltIn, false))
+      .orderBy(sql`rowid`)
+      .limit(CUSTOM_PAGE_SIZE)
+      .offset(customExercises.length);
+    customExercises.push(...page);
+  } while (page.length === CUSTOM_PAGE_SIZE);
+  return customExercises;
 }
 
 export async function listExerciseSummaries(
