@@ -1,5 +1,5 @@
 import { useDialogs } from '../../hooks/useDialogs';
-import { useIsSessionInProgress } from '../../timer/hooks/useSessionStore';
+import { useSessionStore } from '../../timer/hooks/useSessionStore';
 import { useStartSession } from '../../timer/hooks/useStartSession';
 import { useRootNavigation } from './useRootNavigation';
 
@@ -13,11 +13,11 @@ const RETURN_CONFIRMATION = {
 export function useStartWorkout(): (workoutId: string) => Promise<void> {
   const navigation = useRootNavigation();
   const { confirmAction } = useDialogs();
-  const isSessionInProgress = useIsSessionInProgress();
+  const store = useSessionStore();
   const startSession = useStartSession();
 
   return async workoutId => {
-    if (!isSessionInProgress) {
+    if (store.getState().session === null) {
       await startSession(workoutId);
     } else if (!(await confirmAction(RETURN_CONFIRMATION))) {
       return;

@@ -22,11 +22,6 @@ export function useSessionActions(): SessionActions {
   return useSessionStore().getState().actions;
 }
 
-/** True from Start, or the launch that finds it, until it is logged or discarded. */
-export function useIsSessionInProgress(): boolean {
-  return useSessionState(state => state.session !== null);
-}
-
 /** Re-renders on the ticks that change the value. */
 export function useTimeValue(
   getValue: (player: Player, now: number) => number,
