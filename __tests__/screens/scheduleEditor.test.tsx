@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl } from '../support/appDriver';
+import { enterText, pressButton, pressControl } from '../support/appDriver';
 import {
   getPendingNotifications,
   getSavedSchedules,
@@ -49,6 +49,23 @@ test('a schedule created from the calendar marks its day', async () => {
   expect(
     await screen.findByLabelText('Wednesday 20 January, scheduled'),
   ).toBeOnTheScreen();
+});
+
+test('a workout created from the picker becomes the schedule’s workout', async () => {
+  const services = await launchScheduleEditor();
+  await pressButton(/^Leg day/);
+
+  await pressButton('New workout');
+  await enterText('Workout name', 'Core');
+  await pressButton('Add exercise');
+  await enterText('Search exercises', 'plank');
+  await pressControl('checkbox', 'Plank');
+  await pressButton('Add 1 exercise');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: /^Core/ });
+  await pressButton('Save');
+
+  expect(getPendingNotifications(services)).toMatchObject([{ title: 'Core' }]);
 });
 
 test('a weekly schedule without a weekday is refused', async () => {

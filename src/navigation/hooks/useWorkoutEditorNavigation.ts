@@ -16,7 +16,8 @@ interface WorkoutEditorNavigation {
     workoutId: string,
     exercisesToAdd?: Exercise[],
   ) => Promise<void>;
-  openNewWorkout: (exercises?: Exercise[]) => void;
+  /** Returns the id that the workout has once it is saved. */
+  openNewWorkout: (exercises?: Exercise[]) => string;
   /** Opens `workout` as unsaved. */
   openDraft: (workout: Workout) => void;
 }
@@ -51,6 +52,7 @@ export function useWorkoutEditorNavigation(): WorkoutEditorNavigation {
     openNewWorkout(exercises) {
       const workout = createEmptyWorkout(random.createId(), clock.now());
       openEditor(workout, false, exercises);
+      return workout.id;
     },
     openDraft: workout => openEditor(workout, true),
   };

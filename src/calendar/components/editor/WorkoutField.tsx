@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { FieldError } from '../../../components/fields/FieldError';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -11,7 +11,8 @@ import { WorkoutThumbnail } from '../WorkoutThumbnail';
 
 interface WorkoutFieldProps {
   form: ScheduleForm;
-  onCreateWorkout: () => unknown;
+  /** Returns the id of the new workout, which is selected once it is saved. */
+  onCreateWorkout: () => string;
 }
 
 export function WorkoutField({
@@ -20,6 +21,19 @@ export function WorkoutField({
 }: WorkoutFieldProps): ReactElement {
   const workout = useWorkoutSummary(draft.workoutId);
   const sheet = useSheet();
+  const [newWorkoutId, setNewWorkoutId] = useState('');
+  const isNewWorkoutSaved =
+    useWorkoutSummary(newWorkoutId)?.id === newWorkoutId;
+  const selectNewWorkout = useEffectEvent(() =>
+    updateDraft({ workoutId: newWorkoutId }),
+  );
+
+  useEffect(() => {
+    if (isNewWorkoutSaved) {
+      selectNewWorkout();
+    }
+  }, [isNewWorkoutSaved]);
+
   const prompt = errors.workoutId ? (
     <FieldError message={errors.workoutId} />
   ) : (
@@ -39,7 +53,10 @@ export function WorkoutField({
         controller={sheet}
         title="Choose a workout"
         onPick={({ id }) => updateDraft({ workoutId: id })}
-        alternative={{ label: 'New workout', onPress: onCreateWorkout }}
+        alternative={{
+          label: 'New workout',
+          onPress: () => setNewWorkoutId(onCreateWorkout()),
+        }}
       />
     </>
   );
