@@ -145,6 +145,14 @@ describe('with the permission denied, the editor', () => {
     ]);
   });
 
+  test('says that the saved schedule has no reminder', async () => {
+    await pressButton('Save');
+
+    expect(
+      screen.getByText('Schedule saved without a reminder'),
+    ).toBeOnTheScreen();
+  });
+
   test('links to Settings', async () => {
     await pressButton('Open Settings');
 

@@ -62,7 +62,9 @@ export function useScheduleForm(initialSchedule: Schedule): ScheduleForm {
 
     const isPromptRefused = isReminderRequested && !remind;
     if (!isPromptRefused) {
-      showToast('Schedule saved');
+      showToast(
+        remind ? 'Schedule saved' : 'Schedule saved without a reminder',
+      );
     } else if (await confirmAction(SETTINGS_OFFER)) {
       await notifications.openSettings();
       return false;
