@@ -24,7 +24,8 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // A list recycles this view for another row, which must not appear swiped.
-  useEffect(() => swipeableRef.current?.reset(), [label]);
+  // reset() would leave on the tap gesture that cancels presses inside an open row.
+  useEffect(() => swipeableRef.current?.close(), [label]);
 
   return (
     <Swipeable
