@@ -1,4 +1,11 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Caption';
@@ -29,33 +36,42 @@ export function SessionList({
   onOpenWorkouts,
   onLogPastWorkout,
 }: SessionListProps): ReactElement {
-  const { items: sessions, hasNextPage, loadNextPage } = useSessionSummaries();
+  const {
+    items: latestSessions,
+    hasNextPage,
+    loadNextPage,
+  } = useSessionSummaries();
+  // A new session moves every row. The summary that covers them renders first.
+  const sessions = useDeferredValue(latestSessions);
   const items = useMemo(
     () => groupSessionsByMonth(sessions ?? [], hasNextPage),
     [sessions, hasNextPage],
   );
 
-  function renderItem(item: SessionListItem, index: number): ReactElement {
-    if (item.kind === 'month') {
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<SessionListItem>) => {
+      if (item.kind === 'month') {
+        return (
+          <View style={[styles.month, index > 0 && styles.laterMonth]}>
+            <Section
+              title={item.title}
+              trailing={<Caption variant="callout">{item.total}</Caption>}
+            />
+          </View>
+        );
+      }
       return (
-        <View style={[styles.month, index > 0 && styles.laterMonth]}>
-          <Section
-            title={item.title}
-            trailing={<Caption variant="callout">{item.total}</Caption>}
+        <ListCardCell index={item.index} count={item.count}>
+          <SessionRow
+            showsDate
+            session={item.session}
+            onPress={() => onOpenSession(item.session.id)}
           />
-        </View>
+        </ListCardCell>
       );
-    }
-    return (
-      <ListCardCell index={item.index} count={item.count}>
-        <SessionRow
-          showsDate
-          session={item.session}
-          onPress={() => onOpenSession(item.session.id)}
-        />
-      </ListCardCell>
-    );
-  }
+    },
+    [onOpenSession],
+  );
 
   const emptyState = (
     <EmptyState
@@ -78,7 +94,7 @@ export function SessionList({
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.kind}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={renderItem}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListEmptyComponent={sessions ? emptyState : <LoadingState />}

@@ -45,7 +45,7 @@ export interface SessionState extends MonotonicClock {
 
 interface SessionDependencies extends Pick<Services, 'clock' | 'random'> {
   database: Database;
-  onSessionLogged: () => Promise<void>;
+  onSessionLogged: () => void;
 }
 
 export function createSessionStore({
@@ -125,7 +125,7 @@ export function createSessionStore({
         : deleteSession(transaction, session.id),
     );
     if (outcome === 'logged') {
-      await onSessionLogged();
+      onSessionLogged();
     }
     const endedSession = { ...session, outcome };
     store.setState({ session: null, endedSession, hasSaveFailed: false });
