@@ -4,17 +4,17 @@ import { exercises } from '../../src/database/schema/exercises';
 import { insertSampleData } from './insertSampleData';
 import { createSampleLibrary } from './sampleExercises';
 
-export const LARGE_EXERCISE_COUNT = 3400;
-export const LARGE_HISTORY_SIZE = { workoutCount: 500, setLogCount: 200_000 };
+const EXERCISE_COUNT = 3400;
+const HISTORY_SIZE = { workoutCount: 500, setLogCount: 200_000 };
 
 /** Its ids are fixed, so a second call on one database rejects. */
 export async function insertLargeDataSet(
   transaction: Queryable,
   now: number,
 ): Promise<void> {
-  const customExercises = createSampleLibrary(LARGE_EXERCISE_COUNT).filter(
+  const customExercises = createSampleLibrary(EXERCISE_COUNT).filter(
     exercise => !exercise.isBuiltIn,
   );
   await insertRows(transaction, exercises, customExercises);
-  await insertSampleData(transaction, { now, ...LARGE_HISTORY_SIZE });
+  await insertSampleData(transaction, { now, ...HISTORY_SIZE });
 }
