@@ -1,22 +1,13 @@
 const { expo } = require('../app.json');
 
-const {
-  name,
-  slug,
-  version,
-  scheme,
-  orientation,
-  userInterfaceStyle,
-  backgroundColor,
-} = expo;
-
+// Icons and config plugins apply only to a native build, from the root.
 module.exports = {
-  name,
-  slug,
-  version,
-  scheme,
-  orientation,
-  userInterfaceStyle,
-  backgroundColor,
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  backgroundColor: expo.backgroundColor,
   platforms: [...expo.platforms, 'web'],
 };

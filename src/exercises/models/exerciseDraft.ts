@@ -3,7 +3,7 @@ import { exerciseSchema } from './exercise';
 import { METRICS } from './metrics';
 
 /** A custom exercise as the form holds it, before validation. */
-export const exerciseDraftSchema = exerciseSchema.extend({
+const exerciseDraftSchema = exerciseSchema.extend({
   name: z.string(),
   /** Separated by commas. */
   aliases: z.string(),

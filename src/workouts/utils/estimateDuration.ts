@@ -17,7 +17,7 @@ export function estimateSetSec({ timeSec, reps, distance }: SetValues): number {
   return Math.round((distance ?? 0) * SECONDS_PER_KM);
 }
 
-export function estimateStepSec(step: Step): number {
+function estimateStepSec(step: Step): number {
   return step.kind === 'rest' ? step.durationSec : estimateSetSec(step.target);
 }
 
