@@ -48,15 +48,16 @@ async function groupAsSuperset(page: Page) {
   ).toBeVisible();
 }
 
+/** Retries, because a drag misses the handle while the rows are still settling. */
 async function expectDragToReorder(page: Page) {
-  await dragByTouch(page, page.getByRole('img', { name: 'Drag Pull-up' }), {
-    x: 0,
-    y: -100,
-  });
-
-  await expect(
-    page.getByRole('button', { name: /^About / }).first(),
-  ).toHaveAccessibleName('About Pull-up');
+  const handle = page.getByRole('img', { name: 'Drag Pull-up' });
+  const firstRow = page.getByRole('button', { name: /^About / }).first();
+  await expect(async () => {
+    await dragByTouch(page, handle, { x: 0, y: -100 });
+    await expect(firstRow).toHaveAccessibleName('About Pull-up', {
+      timeout: 3000,
+    });
+  }).toPass();
 }
 
 test.beforeEach(({ page }) => launchApp(page));
@@ -104,6 +105,23 @@ test('a swipe offers to delete a workout', async ({ page }) => {
   await tapButton(page, 'Delete');
 
   await expect(getVisibleText(page, 'No workouts yet')).toBeVisible();
+});
+
+test('a double tap in the picker does not start the workout below it', async ({
+  page,
+}) => {
+  await draftWorkout(page, 'Core', ['Plank']);
+  await tapButton(page, 'Add exercise');
+  await page.getByRole('checkbox', { name: 'Ab wheel rollout' }).tap();
+  const addButton = page.getByRole('button', { name: 'Add 1 exercise' });
+  await addButton.tap({ trial: true });
+  const { x, y, width, height } = await addButton.boundingBox();
+
+  await page.touchscreen.tap(x + 0.75 * width, y + height / 2);
+  await page.touchscreen.tap(x + 0.75 * width, y + height / 2);
+
+  await tapButton(page, 'Back');
+  await expect(getVisibleText(page, 'Discard changes?')).toBeVisible();
 });
 
 test('a workout survives a restart', async ({ page }) => {

@@ -20,6 +20,7 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { WorkoutEditorScreen } from '../screens/WorkoutEditorScreen';
 import { useStackDefaults } from './hooks/useStackDefaults';
+import { RootScreenLayout } from './RootScreenLayout';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -34,7 +35,12 @@ export function RootNavigator(): ReactElement {
   const defaults = useStackDefaults();
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator {...defaults}>
+      <Stack.Navigator
+        {...defaults}
+        screenLayout={({ children }) => (
+          <RootScreenLayout>{children}</RootScreenLayout>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="WorkoutEditor"
