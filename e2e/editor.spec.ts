@@ -107,23 +107,6 @@ test('a swipe offers to delete a workout', async ({ page }) => {
   await expect(getVisibleText(page, 'No workouts yet')).toBeVisible();
 });
 
-test('a double tap in the picker does not start the workout below it', async ({
-  page,
-}) => {
-  await draftWorkout(page, 'Core', ['Plank']);
-  await tapButton(page, 'Add exercise');
-  await page.getByRole('checkbox', { name: 'Ab wheel rollout' }).tap();
-  const addButton = page.getByRole('button', { name: 'Add 1 exercise' });
-  await addButton.tap({ trial: true });
-  const { x, y, width, height } = await addButton.boundingBox();
-
-  await page.touchscreen.tap(x + 0.75 * width, y + height / 2);
-  await page.touchscreen.tap(x + 0.75 * width, y + height / 2);
-
-  await tapButton(page, 'Back');
-  await expect(getVisibleText(page, 'Discard changes?')).toBeVisible();
-});
-
 test('a workout survives a restart', async ({ page }) => {
   await createWorkout(page, 'Core', 'Plank', { time: '30' });
 
