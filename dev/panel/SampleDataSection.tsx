@@ -5,6 +5,7 @@ import { Section } from '../../src/components/Section';
 import { openDatabase, type Queryable } from '../../src/database/database';
 import { insertLargeDataSet } from '../sampleData/insertLargeDataSet';
 import { insertSampleData } from '../sampleData/insertSampleData';
+import { insertSampleSchedules } from '../sampleData/insertSampleSchedules';
 import type { PanelProps } from './panelProps';
 
 const SAMPLE_SIZE = { workoutCount: 4, setLogCount: 1628 };
@@ -47,19 +48,26 @@ function LoadButton({
 }
 
 export function SampleDataSection(props: PanelProps): ReactElement {
+  const { random } = props.services;
+
+  async function insertSampleHistory(
+    transaction: Queryable,
+    now: number,
+  ): Promise<void> {
+    const options = { ...SAMPLE_SIZE, now, seed: random.createSeed() };
+    const workouts = await insertSampleData(transaction, options);
+    await insertSampleSchedules(transaction, workouts, now, random.createId);
+  }
+
   return (
     <Section title="Sample data">
-      <Caption>Adds four workouts and four months of sessions.</Caption>
+      <Caption>
+        Adds four workouts, two schedules and four months of sessions.
+      </Caption>
       <LoadButton
         {...props}
         label="Load sample history"
-        insertData={(transaction, now) =>
-          insertSampleData(transaction, {
-            ...SAMPLE_SIZE,
-            now,
-            seed: props.services.random.createSeed(),
-          })
-        }
+        insertData={insertSampleHistory}
       />
       <Caption>
         Adds 500 workouts and 200,000 sets, and fills the library up to 3,400
