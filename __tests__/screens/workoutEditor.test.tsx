@@ -121,6 +121,7 @@ describe('targets', () => {
       ...exercises.slice(10).map(exercise => buildSingle(exercise)),
     ]);
     await pressButton('Barbell bench press');
+    await screen.findByText(exercises[29].name);
     ExerciseThumbnail.mockClear();
 
     await enterText('Set 1 reps', '12');

@@ -2,6 +2,11 @@ import type { ReactElement } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { useGrowingCount } from '../hooks/useGrowingCount';
+import { moveItem } from '../utils/collections';
+
+/** About one screen of rows. */
+const MOUNT_BATCH_SIZE = 8;
 
 interface SortableListProps<Item> {
   items: Item[];
@@ -21,9 +26,10 @@ export function SortableList<Item extends { id: string }>({
   gap,
   scrollViewRef,
 }: SortableListProps<Item>): ReactElement {
+  const mountedCount = useGrowingCount(items.length, MOUNT_BATCH_SIZE);
   return (
     <Sortable.Grid
-      data={items}
+      data={items.slice(0, mountedCount)}
       renderItem={renderItem}
       rowGap={gap}
       scrollableRef={scrollViewRef}
@@ -36,9 +42,9 @@ export function SortableList<Item extends { id: string }>({
       itemEntering={null}
       itemExiting={null}
       itemsLayoutTransitionMode="reorder"
-      onDragEnd={({ data, fromIndex, toIndex }) => {
+      onDragEnd={({ fromIndex, toIndex }) => {
         if (fromIndex !== toIndex) {
-          onReorder(data);
+          onReorder(moveItem(items, fromIndex, toIndex));
         }
       }}
     />
