@@ -5,7 +5,7 @@ import {
   updateExercisePreference,
 } from '../../src/exercises/repositories/exerciseRepository';
 import { DEFAULT_CRITERIA } from '../../src/generator/models/criteria';
-import { setTracked } from '../../src/logs/repositories/trackedExerciseRepository';
+import { setExerciseTracked } from '../../src/logs/repositories/trackedExerciseRepository';
 import { saveWorkoutShare } from '../../src/sharing/repositories/shareRepository';
 import { insertActiveSession } from '../../src/timer/repositories/activeSessionRepository';
 import { createPlayer } from '../../src/timer/utils/stepTransitions';
@@ -44,7 +44,7 @@ export async function createPopulatedDevice() {
   await device.photoStore.writePhoto('sled.jpg', Buffer.from('sled photo'));
   await saveExercise(database, SLED_PUSH);
   await updateExercisePreference(database, SLED_PUSH.id, { isFavorite: true });
-  await setTracked(
+  await setExerciseTracked(
     database,
     { exerciseId: BENCH_PRESS.id, metric: 'weight' },
     true,

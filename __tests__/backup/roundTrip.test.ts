@@ -9,7 +9,7 @@ import {
   updateExercisePreference,
 } from '../../src/exercises/repositories/exerciseRepository';
 import { DEFAULT_CRITERIA } from '../../src/generator/models/criteria';
-import { setTracked } from '../../src/logs/repositories/trackedExerciseRepository';
+import { setExerciseTracked } from '../../src/logs/repositories/trackedExerciseRepository';
 import { nameSchema } from '../../src/utils/textSchemas';
 import { COLOR_TAGS } from '../../src/workouts/models/workout';
 import { saveWorkout } from '../../src/workouts/repositories/workoutRepository';
@@ -139,7 +139,11 @@ async function storeData(device, data) {
     await updateExercisePreference(database, exercise.id, flags);
   }
   for (const { exercise, metric } of data.tracked) {
-    await setTracked(database, { exerciseId: exercise.id, metric }, true);
+    await setExerciseTracked(
+      database,
+      { exerciseId: exercise.id, metric },
+      true,
+    );
   }
   for (const { schedules, ...workout } of data.workouts) {
     await saveWorkout(database, workout);

@@ -59,14 +59,17 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
   let tapListener: ((id: string) => void) | null = null;
   let launchTapId: string | null = null;
 
-  function removeScheduled(id: string): void {
+  function removeNotification(id: string): void {
     store.setState(({ scheduled }) => ({
       scheduled: scheduled.filter(notification => notification.id !== id),
     }));
   }
 
   /** Keeps `scheduled` in firing order. */
-  function addScheduled(notification: LocalNotification, after: number): void {
+  function addNotification(
+    notification: LocalNotification,
+    after: number,
+  ): void {
     const fireAt = getNextFireTime(notification.trigger, after);
     store.setState(({ scheduled }) => ({
       scheduled: [...scheduled, { ...notification, fireAt }].sort(
@@ -76,9 +79,9 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
   }
 
   function fireNotification(notification: TimedNotification): void {
-    removeScheduled(notification.id);
+    removeNotification(notification.id);
     if (notification.trigger.type !== 'date') {
-      addScheduled(notification, notification.fireAt);
+      addNotification(notification, notification.fireAt);
     }
     if (store.getState().permission === 'granted') {
       store.setState(({ fired }) => ({ fired: [...fired, notification] }));
@@ -114,12 +117,12 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     },
     async scheduleNotification(notification) {
       fireDueNotifications();
-      removeScheduled(notification.id);
-      addScheduled(notification, clock.now());
+      removeNotification(notification.id);
+      addNotification(notification, clock.now());
     },
     async cancelNotification(id) {
       fireDueNotifications();
-      removeScheduled(id);
+      removeNotification(id);
     },
     async listScheduledIds() {
       fireDueNotifications();

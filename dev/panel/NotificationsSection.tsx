@@ -21,7 +21,7 @@ function formatFireTime({ fireAt }: TimedNotification): string {
   return format(fireAt, 'EEE d MMM HH:mm');
 }
 
-function describePending(notification: TimedNotification): string {
+function describeNotification(notification: TimedNotification): string {
   const { title, trigger } = notification;
   const repetition = trigger.type === 'date' ? 'once' : trigger.type;
   return `${title} · ${formatFireTime(notification)} · ${repetition}`;
@@ -61,7 +61,7 @@ function NotificationControls({
       </ListCard>
       <EventList
         label="Pending notifications"
-        events={scheduled.map(describePending).reverse()}
+        events={scheduled.map(describeNotification).reverse()}
       />
       <Card role="log" aria-label="Fired notifications">
         <Caption>Fired notifications{fired.length === 0 && ': none'}</Caption>

@@ -29,8 +29,8 @@ function SignInCodes(): ReactElement {
         .then(setSentCodes, () => setSentCodes([]));
     }
     loadSentCodes();
-    const timer = setInterval(loadSentCodes, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const intervalId = setInterval(loadSentCodes, POLL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
   }, []);
   return <EventList label="Sign-in codes" events={sentCodes} />;
 }

@@ -3,7 +3,7 @@ import { insertRows } from '../../src/database/insertRows';
 import { sessions, setLogs } from '../../src/database/schema/logs';
 import type { Metric } from '../../src/exercises/models/metrics';
 import { recomputeRecords } from '../../src/logs/repositories/recordRepository';
-import { setTracked } from '../../src/logs/repositories/trackedExerciseRepository';
+import { setExerciseTracked } from '../../src/logs/repositories/trackedExerciseRepository';
 import type { Workout } from '../../src/workouts/models/workout';
 import { saveWorkout } from '../../src/workouts/repositories/workoutRepository';
 import { listExerciseIds } from '../../src/workouts/utils/blockIds';
@@ -56,7 +56,7 @@ export async function insertSampleData(
   );
   for (const [slug, metric] of Object.entries(TRACKED_METRICS_BY_SLUG)) {
     const exerciseId = EXERCISE_IDS_BY_SLUG[slug];
-    await setTracked(transaction, { exerciseId, metric }, true);
+    await setExerciseTracked(transaction, { exerciseId, metric }, true);
   }
   return workouts;
 }

@@ -2,7 +2,7 @@ import type { ApiContext } from '../apiContext';
 import { MINUTE_MS } from '../durations';
 import { UPLOAD_LIFETIME_MS } from './photos';
 
-/** Spares an upload that a request in progress is about to attach. */
+/** Keeps an upload that a request in progress is about to attach. */
 const UPLOAD_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
 export async function deleteExpiredRecords({

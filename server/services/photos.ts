@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  BYTES_PER_MEGABYTE,
+  BYTES_PER_MEBIBYTE,
   PHOTO_URL_PREFIX,
 } from '../../src/sharing/models/sharePayload';
 import type { ApiContext } from '../apiContext';
@@ -23,7 +23,7 @@ export async function uploadPhoto(
   const quotaMegabytes = settings.PHOTO_MEGABYTES_PER_ACCOUNT;
   await store.runExclusive(ownerId, async queries => {
     const usedBytes = await queries.sumPhotoBytes(ownerId);
-    if (usedBytes + jpegBytes.length > quotaMegabytes * BYTES_PER_MEGABYTE) {
+    if (usedBytes + jpegBytes.length > quotaMegabytes * BYTES_PER_MEBIBYTE) {
       throw new ApiError(
         'photoQuotaExceeded',
         `An account can store ${quotaMegabytes} MB of photos`,

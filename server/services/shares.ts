@@ -26,7 +26,7 @@ export function createShareCode(): string {
   ).join('');
 }
 
-async function insertWithUniqueCode(
+async function insertShareWithUniqueCode(
   queries: Queries,
   share: Omit<Share, 'code'>,
 ): Promise<string> {
@@ -67,7 +67,7 @@ export async function publishShare(
       listPhotoUrls(payload),
       getCurrentTime(),
     );
-    return insertWithUniqueCode(queries, {
+    return insertShareWithUniqueCode(queries, {
       ownerId,
       workoutName: payload.name,
       payload: payloadJson,

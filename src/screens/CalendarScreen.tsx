@@ -4,7 +4,7 @@ import { DayAgenda } from '../calendar/components/DayAgenda';
 import { MonthCounters } from '../calendar/components/month/MonthCounters';
 import { MonthGrid } from '../calendar/components/month/MonthGrid';
 import { useCalendarMonth } from '../calendar/hooks/useCalendarMonth';
-import { useSelectedDay } from '../calendar/hooks/useSelectedDay';
+import { useDaySelection } from '../calendar/hooks/useDaySelection';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/screen/Screen';
@@ -15,7 +15,7 @@ import { useStartWorkout } from '../navigation/hooks/useStartWorkout';
 export function CalendarScreen(): ReactElement {
   const navigation = useRootNavigation();
   const startWorkout = useStartWorkout();
-  const selection = useSelectedDay();
+  const selection = useDaySelection();
   const month = useCalendarMonth(selection);
   const { today, selectedDate, selectDate } = selection;
 

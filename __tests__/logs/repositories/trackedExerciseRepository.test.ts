@@ -2,7 +2,7 @@ import {
   listTrackedMetrics,
   listTrackedSummaries,
   listTrackingSuggestions,
-  setTracked,
+  setExerciseTracked,
 } from '../../../src/logs/repositories/trackedExerciseRepository';
 import { getBuiltIn } from '../../support/builders';
 import { BENCH_PRESS, logSession } from '../../support/logBuilders';
@@ -15,19 +15,19 @@ let database;
 
 beforeEach(async () => {
   database = await openTestDatabase();
-  await setTracked(database, BENCH_WEIGHT, true);
+  await setExerciseTracked(database, BENCH_WEIGHT, true);
 });
 
 test('tracking a metric again changes nothing', async () => {
-  await setTracked(database, BENCH_WEIGHT, true);
+  await setExerciseTracked(database, BENCH_WEIGHT, true);
   expect(await listTrackedMetrics(database, BENCH_PRESS.id)).toEqual([
     'weight',
   ]);
 });
 
 test('untracking one metric keeps the other', async () => {
-  await setTracked(database, { ...BENCH_WEIGHT, metric: 'reps' }, true);
-  await setTracked(database, BENCH_WEIGHT, false);
+  await setExerciseTracked(database, { ...BENCH_WEIGHT, metric: 'reps' }, true);
+  await setExerciseTracked(database, BENCH_WEIGHT, false);
   expect(await listTrackedMetrics(database, BENCH_PRESS.id)).toEqual(['reps']);
 });
 

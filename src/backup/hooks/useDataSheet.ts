@@ -36,7 +36,7 @@ export function useDataSheet(): DataSheetController {
     openSheet();
   }
 
-  function closeUnlessBusy(): void {
+  function closeSheetUnlessBusy(): void {
     if (page?.name !== 'progress') {
       sheetProps.onClose();
     }
@@ -65,7 +65,7 @@ export function useDataSheet(): DataSheetController {
   return {
     sheetProps: {
       ...sheetProps,
-      onClose: closeUnlessBusy,
+      onClose: closeSheetUnlessBusy,
       onClosed: releasePage,
     },
     page,

@@ -17,8 +17,8 @@ export function assertWithinSizeLimit(byteCount: number): void {
 }
 
 /**
- * JSZip pauses with setImmediate, which in React Native is a microtask and lets
- * no frame through. It gets each entry as a promise, so that it waits there.
+ * JSZip pauses with setImmediate, which in React Native is a microtask and
+ * blocks rendering. Each entry is a promise, so that JSZip awaits `reportProgress`.
  */
 export async function writeArchive(
   entries: ArchiveEntries,

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useRequiredContext } from '../../contexts/useRequiredContext';
 import type { CalendarMonth } from './useCalendarMonth';
-import type { DaySelection } from './useSelectedDay';
+import type { DaySelection } from './useDaySelection';
 
 export interface MonthGridState {
   month: CalendarMonth;

@@ -8,7 +8,7 @@ import { getMonthStart, listMonthDays } from '../utils/calendarDays';
 import { countSkippedDays } from '../utils/countSkippedDays';
 import { listSchedulesOnDay } from '../utils/occurrences';
 import { useSchedules } from './useSchedules';
-import type { DaySelection } from './useSelectedDay';
+import type { DaySelection } from './useDaySelection';
 
 export interface CalendarMonth {
   monthStart: LocalDate;

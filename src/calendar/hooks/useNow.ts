@@ -12,8 +12,8 @@ export function useNow(): number {
   useForegroundEffect(() => setNow(clock.now()));
   useEffect(() => {
     const delayMs = MINUTE_MS - (now % MINUTE_MS);
-    const timeout = setTimeout(() => setNow(clock.now()), delayMs);
-    return () => clearTimeout(timeout);
+    const timeoutId = setTimeout(() => setNow(clock.now()), delayMs);
+    return () => clearTimeout(timeoutId);
   }, [clock, now]);
 
   return now;

@@ -16,7 +16,7 @@ interface HeaderBarProps {
   actions?: ReactNode;
 }
 
-/** The title is centred, and moves aside only where the buttons need the room. */
+/** The title is centred, and is offset only where it would overlap the buttons. */
 export function HeaderBar({
   title,
   isTitleVisible = true,

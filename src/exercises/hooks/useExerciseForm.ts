@@ -9,7 +9,7 @@ export interface ExerciseFormState {
   draft: ExerciseDraft;
   errors: DraftErrors;
   hasChanges: boolean;
-  invalidFieldLabels: Set<string>;
+  invalidLabels: Set<string>;
   updateDraft: (changes: Partial<ExerciseDraft>) => void;
   /** Returns the exercise to save, or throws the first error. */
   validateDraft: () => Exercise;
@@ -20,11 +20,11 @@ export function useExerciseForm(
 ): ExerciseFormState {
   const [initialDraft] = useState(createInitialDraft);
   const [draft, setDraft] = useState(initialDraft);
-  const [invalidFieldLabels] = useState(() => new Set<string>());
-  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const [invalidLabels] = useState(() => new Set<string>());
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const { exercise, errors } = parseDraft(draft);
   // A missing name is reported only after an attempt to save.
-  const isNameErrorShown = hasTriedToSave || draft.name.trim() !== '';
+  const isNameErrorShown = isSubmitted || draft.name.trim() !== '';
 
   return {
     draft,
@@ -32,11 +32,11 @@ export function useExerciseForm(
     hasChanges:
       draft.newPhotoBase64 !== null ||
       JSON.stringify(draft) !== JSON.stringify(initialDraft),
-    invalidFieldLabels,
+    invalidLabels,
     updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
     validateDraft() {
-      setHasTriedToSave(true);
-      assertFieldsValid(invalidFieldLabels);
+      setIsSubmitted(true);
+      assertFieldsValid(invalidLabels);
       if (!exercise) {
         throw new UserFacingError(Object.values(errors)[0]);
       }

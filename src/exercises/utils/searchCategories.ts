@@ -22,7 +22,7 @@ type Category =
   | Exercise['bodyPosition'];
 
 /** What people call a category, besides its label. */
-const EVERYDAY_WORDS: Partial<Record<Category, string>> = {
+const CATEGORY_SYNONYMS: Partial<Record<Category, string>> = {
   chest: 'upper body',
   back: 'upper body, lats',
   shoulders: 'upper body, delts',
@@ -62,14 +62,14 @@ export function listCategoryTexts({
 }: Exercise): string[] {
   return [
     ...bodyParts.map(bodyPart => BODY_PART_LABELS[bodyPart]),
-    ...bodyParts.map(bodyPart => EVERYDAY_WORDS[bodyPart]),
+    ...bodyParts.map(bodyPart => CATEGORY_SYNONYMS[bodyPart]),
     ...equipment.map(item => EQUIPMENT_LABELS[item]),
-    ...equipment.map(item => EVERYDAY_WORDS[item]),
+    ...equipment.map(item => CATEGORY_SYNONYMS[item]),
     EXERCISE_TYPE_LABELS[type],
-    EVERYDAY_WORDS[type],
+    CATEGORY_SYNONYMS[type],
     discipline && DISCIPLINE_LABELS[discipline],
-    discipline && EVERYDAY_WORDS[discipline],
-    EVERYDAY_WORDS[difficultyLevel],
-    EVERYDAY_WORDS[bodyPosition],
+    discipline && CATEGORY_SYNONYMS[discipline],
+    CATEGORY_SYNONYMS[difficultyLevel],
+    CATEGORY_SYNONYMS[bodyPosition],
   ].filter(text => typeof text === 'string');
 }

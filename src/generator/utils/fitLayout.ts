@@ -5,7 +5,7 @@ const DURATION_TOLERANCE = 0.1;
 /**
  * A layout's cost is its relative duration error plus these. From
  * `uncoveredBodyPart` on, each exceeds any sum of those before it, so it is
- * paid only if no cheaper adjustment reaches the tolerance.
+ * incurred only if no cheaper adjustment reaches the tolerance.
  */
 const COSTS = {
   timingPreferenceStep: 0.01,

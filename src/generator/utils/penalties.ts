@@ -1,7 +1,7 @@
 /**
  * Selection takes the candidate with the lowest sum of penalties. A penalty
- * below `maxRandom` changes the odds; a higher one acts as a rule, which gives
- * way only to the rules above it or when the alternatives run out.
+ * below `maxRandom` changes the probability. A higher one acts as a rule, which
+ * is broken only to avoid a higher penalty or if no other candidate remains.
  */
 export const PENALTIES = {
   /** Replaces the penalties for style, level and unused equipment. */

@@ -12,7 +12,7 @@ import type { TrackedExerciseSummary } from '../models/personalRecord';
 import {
   listTrackedSummaries,
   listTrackingSuggestions,
-  setTracked,
+  setExerciseTracked,
 } from '../repositories/trackedExerciseRepository';
 import type { TrackingSuggestion } from '../utils/suggestExercises';
 
@@ -33,6 +33,6 @@ export function useTrackingSuggestions(): TrackingSuggestion[] | undefined {
   });
 }
 
-export function useSetTracked(): BoundWrite<typeof setTracked> {
-  return useDatabaseWrite(['trackedExercises'], setTracked);
+export function useSetExerciseTracked(): BoundWrite<typeof setExerciseTracked> {
+  return useDatabaseWrite(['trackedExercises'], setExerciseTracked);
 }

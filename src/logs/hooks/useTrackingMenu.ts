@@ -5,13 +5,13 @@ import {
   listLoggedExercises,
 } from '../repositories/recordRepository';
 import { getBestLabel, rankMetrics } from '../utils/recordMetrics';
-import { useSetTracked } from './useTrackedExercises';
+import { useSetExerciseTracked } from './useTrackedExercises';
 
 /** Returns the function that asks which metric of an exercise to track. */
 export function useTrackingMenu(): (exerciseId: string) => Promise<void> {
   const database = useDatabase();
   const { showMenu } = useDialogs();
-  const setTracked = useSetTracked();
+  const setExerciseTracked = useSetExerciseTracked();
   return async exerciseId => {
     const [exercise] = await listLoggedExercises(database, [exerciseId]);
     const bests = await listBests(database, [exerciseId]);
@@ -20,7 +20,7 @@ export function useTrackingMenu(): (exerciseId: string) => Promise<void> {
       title: exercise.name,
       options: rankMetrics(exercise, loggedMetrics).map(metric => ({
         label: getBestLabel(exercise, metric),
-        onPress: () => setTracked({ exerciseId, metric }, true),
+        onPress: () => setExerciseTracked({ exerciseId, metric }, true),
       })),
     });
   };

@@ -86,7 +86,7 @@ export async function listTrackingSuggestions(
   );
 }
 
-export async function setTracked(
+export async function setExerciseTracked(
   transaction: Queryable,
   { exerciseId, metric }: TrackedExercise,
   isTracked: boolean,

@@ -27,7 +27,7 @@ interface DraftEditorProps extends Pick<
   renderFooter?: (onSave: Command, onStart: Command) => ReactElement;
 }
 
-function renderSaveAndStart(onSave: Command, onStart: Command): ReactElement {
+function renderDefaultFooter(onSave: Command, onStart: Command): ReactElement {
   return (
     <EqualColumns>
       <Button variant="secondary" label="Save" onPress={onSave} />
@@ -42,7 +42,7 @@ export function DraftEditor({
   ItemButtons,
   getItemMenuOptions,
   notice,
-  renderFooter = renderSaveAndStart,
+  renderFooter = renderDefaultFooter,
 }: DraftEditorProps): ReactElement {
   const navigation = useRootNavigation();
   const name = useDraft(draft => draft.workout.name);

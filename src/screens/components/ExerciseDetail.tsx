@@ -37,7 +37,7 @@ export function ExerciseDetail({
   const isFocused = useIsFocused();
   const exercise = library.getExercise(exerciseId);
   const openMenu = useExerciseMenu(exercise);
-  // The sections below the fold are rendered after the first frame.
+  // The sections below the viewport are rendered after the first frame.
   const showsLowerSections = useDeferredValue(true, false);
   const isDeleted = exercise.deletedAt !== null;
   const hasActions = !isReadOnly && !isDeleted;
@@ -46,7 +46,7 @@ export function ExerciseDetail({
     navigation.navigate('ExerciseChart', { exerciseId, metric });
   }
 
-  function openSimilar(similarId: string): void {
+  function openSimilarExercise(similarId: string): void {
     // A second tap arrives once this screen has lost focus.
     if (navigation.isFocused()) {
       navigation.push('ExerciseDetail', { exerciseId: similarId, isReadOnly });
@@ -101,7 +101,7 @@ export function ExerciseDetail({
             <SimilarExercises
               exercise={exercise}
               candidates={library.exercises}
-              onPress={openSimilar}
+              onPress={openSimilarExercise}
             />
           </>
         )}

@@ -113,7 +113,7 @@ export function ExerciseForm({
         />
         <TypeField form={form} />
         <CategoryFields form={form} />
-        <InvalidFieldsContext value={form.invalidFieldLabels}>
+        <InvalidFieldsContext value={form.invalidLabels}>
           <TrackingFields form={form} />
         </InvalidFieldsContext>
         <InstructionFields form={form} />

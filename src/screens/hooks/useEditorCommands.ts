@@ -20,7 +20,7 @@ type CommandName =
   | 'saveAndShare'
   | 'showWorkoutMenu';
 
-/** Every way out of the editor. Each saves the draft, or asks before dropping it. */
+/** The commands that leave the editor. Each saves the draft, or asks to discard it. */
 export function useEditorCommands(): Record<CommandName, () => Promise<void>> {
   const navigation = useRootNavigation();
   const { showMenu } = useDialogs();
@@ -31,7 +31,7 @@ export function useEditorCommands(): Record<CommandName, () => Promise<void>> {
   const commitDraft = useCommitDraft();
   const deleteDraft = useDeleteDraft();
   const startWorkout = useStartWorkout();
-  const { duplicateWorkout, confirmDeleteWorkout } = useWorkoutActions();
+  const { duplicateWorkout, confirmWorkoutDeletion } = useWorkoutActions();
 
   const disableGuard = useDiscardGuard(hasUnsavedChanges, () => {
     closeDraft();
@@ -55,7 +55,7 @@ export function useEditorCommands(): Record<CommandName, () => Promise<void>> {
 
   async function deleteWorkout(): Promise<void> {
     const name = store.getState().workout.name || 'New workout';
-    if (await confirmDeleteWorkout({ id: workoutId, name })) {
+    if (await confirmWorkoutDeletion({ id: workoutId, name })) {
       closeEditor();
     }
   }

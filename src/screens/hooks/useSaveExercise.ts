@@ -2,13 +2,13 @@ import { useServices } from '../../contexts/ServicesContext';
 import type { Queryable } from '../../database/database';
 import type { ExerciseLibrary } from '../../exercises/hooks/useExerciseLibrary';
 import type { Exercise } from '../../exercises/models/exercise';
-import { saveWithPhoto } from '../../exercises/operations/saveWithPhoto';
+import { saveExerciseWithPhoto } from '../../exercises/operations/saveExerciseWithPhoto';
 import { saveExercise } from '../../exercises/repositories/exerciseRepository';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import { recomputeRecords } from '../../logs/repositories/recordRepository';
 
 /** `targetMetrics` and `isAssisted` decide which results are records. */
-async function saveWithRecords(
+async function saveExerciseWithRecords(
   transaction: Queryable,
   exercise: Exercise,
 ): Promise<void> {
@@ -25,11 +25,11 @@ export function useSaveExercise({
   const services = useServices();
   const writeExercise = useDatabaseWrite(
     ['exercises', 'sessions'],
-    saveWithRecords,
+    saveExerciseWithRecords,
   );
   return (exercise, newPhotoBase64) => {
     const storedExercise = exercises.find(({ id }) => id === exercise.id);
-    return saveWithPhoto(services, {
+    return saveExerciseWithPhoto(services, {
       exercise,
       newPhotoBase64,
       storedFileName: storedExercise?.photoFileName ?? null,

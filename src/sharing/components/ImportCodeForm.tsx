@@ -4,7 +4,7 @@ import { Caption } from '../../components/Caption';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { getUserMessage } from '../../utils/UserFacingError';
-import type { ImportLookup } from '../hooks/useImportPlan';
+import type { ImportLookup } from '../hooks/useImportLookup';
 import { hasFailureReason, ShareApiError } from '../models/ShareApiError';
 import { extractShareCode } from '../utils/codeInput';
 import { CodeField } from './CodeField';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useImportPlan } from '../hooks/useImportPlan';
+import { useImportLookup } from '../hooks/useImportLookup';
 import { ImportCodeForm } from './ImportCodeForm';
 import { ImportPreview } from './ImportPreview';
 
@@ -16,7 +16,7 @@ export function ImportFlow({
   onSaved,
   onBack,
 }: ImportFlowProps): ReactElement {
-  const lookup = useImportPlan(initialCode);
+  const lookup = useImportLookup(initialCode);
   return lookup.plan ? (
     <ImportPreview
       plan={lookup.plan}

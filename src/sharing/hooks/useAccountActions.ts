@@ -20,7 +20,7 @@ export function useAccountActions(openSignIn: () => void): AccountActions {
   const signOutLocally = useLocalSignOut();
   const deleteLocalShares = useDatabaseWrite(['shares'], deleteSharesByOwner);
   // A deletion never resumes: the user could sign in to another account.
-  const runAuthorized = useAuthorizedCall(() => {
+  const runAuthorizedCall = useAuthorizedCall(() => {
     openSignIn();
   });
   const deletion = useMutation({
@@ -48,7 +48,7 @@ export function useAccountActions(openSignIn: () => void): AccountActions {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await runAuthorized(deletion.mutateAsync);
+        await runAuthorizedCall(deletion.mutateAsync);
       }
     },
     isDeleting: deletion.isPending,

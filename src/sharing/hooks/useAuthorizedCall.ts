@@ -26,7 +26,7 @@ export function useAuthorizedCall(
   const queryClient = useQueryClient();
   const signOutLocally = useLocalSignOut();
 
-  const runAuthorized: AuthorizedCall = async operation => {
+  const runAuthorizedCall: AuthorizedCall = async operation => {
     if (!(await queryClient.fetchQuery(accountQuery))) {
       await requestSignIn();
     }
@@ -42,8 +42,8 @@ export function useAuthorizedCall(
       }
       await signOutLocally();
       showErrorToast(error);
-      return runAuthorized(operation);
+      return runAuthorizedCall(operation);
     }
   };
-  return runAuthorized;
+  return runAuthorizedCall;
 }

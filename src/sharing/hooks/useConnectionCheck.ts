@@ -12,8 +12,8 @@ interface ConnectionCheck {
 }
 
 /**
- * Calls the API on mount and on each return to the foreground, and forgets
- * `code` if it was revoked on another device.
+ * Calls the API on mount and on each return to the foreground, and deletes the
+ * stored `code` if it was revoked on another device.
  */
 export function useConnectionCheck(code: string | null): ConnectionCheck {
   const { shareApi } = useServices();

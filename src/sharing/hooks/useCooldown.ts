@@ -9,21 +9,21 @@ interface Cooldown {
 /** Counts down from mount. It follows the clock, also in the background. */
 export function useCooldown(durationSec: number): Cooldown {
   const { clock } = useServices();
-  const [startTime, setStartTime] = useState(() => clock.now());
-  const [currentTime, setCurrentTime] = useState(startTime);
-  const elapsedSec = Math.max(0, Math.round((currentTime - startTime) / 1000));
+  const [startedAt, setStartedAt] = useState(() => clock.now());
+  const [now, setNow] = useState(startedAt);
+  const elapsedSec = Math.max(0, Math.round((now - startedAt) / 1000));
   const isRunning = elapsedSec < durationSec;
 
   useEffect(() => {
     if (!isRunning) {
       return undefined;
     }
-    const timer = setInterval(() => setCurrentTime(clock.now()), 1000);
-    return () => clearInterval(timer);
+    const intervalId = setInterval(() => setNow(clock.now()), 1000);
+    return () => clearInterval(intervalId);
   }, [clock, isRunning]);
 
   return {
     remainingSec: isRunning ? durationSec - elapsedSec : 0,
-    restartCooldown: () => setStartTime(clock.now()),
+    restartCooldown: () => setStartedAt(clock.now()),
   };
 }

@@ -11,12 +11,12 @@ export function usePublishedShares(
 ): UseQueryResult<PublishedShare[] | null> {
   const { shareApi } = useServices();
   // The call need not resume: signing in changes the query's key.
-  const runAuthorized = useAuthorizedCall(() => {
+  const runAuthorizedCall = useAuthorizedCall(() => {
     openSignIn();
   });
   return useQuery({
     queryKey: ['publishedShares', account],
-    queryFn: () => runAuthorized(({ token }) => shareApi.listShares(token)),
+    queryFn: () => runAuthorizedCall(({ token }) => shareApi.listShares(token)),
     meta: { entities: ['shares'] },
     gcTime: 0,
   });

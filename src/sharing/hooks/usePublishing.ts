@@ -24,12 +24,15 @@ export function usePublishing(
   requestSignIn: RequestSignIn,
 ): Publishing {
   const services = useServices();
-  const runAuthorized = useAuthorizedCall(requestSignIn);
+  const runAuthorizedCall = useAuthorizedCall(requestSignIn);
   const saveShare = useDatabaseWrite(['shares'], saveWorkoutShare);
   const { sendCode } = useCodeActions();
   const connectionCheck = useConnectionCheck(currentCode);
 
-  async function publishAndSave({ email, token }: Account): Promise<string> {
+  async function publishAndSaveShare({
+    email,
+    token,
+  }: Account): Promise<string> {
     const code = await publishPayload(services, token, payload);
     const snapshot = createSnapshot(payload);
     await saveShare({ workoutId, code, ownerEmail: email, snapshot });
@@ -41,7 +44,7 @@ export function usePublishing(
       assertWithinLimits(payload);
       // Offline, this fails before the user is asked to sign in.
       await services.shareApi.checkHealth();
-      return runAuthorized(publishAndSave);
+      return runAuthorizedCall(publishAndSaveShare);
     },
   });
 

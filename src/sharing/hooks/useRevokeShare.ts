@@ -16,7 +16,7 @@ interface Revocation {
 export function useRevokeShare(requestSignIn: RequestSignIn): Revocation {
   const { shareApi } = useServices();
   const { confirmAction } = useDialogs();
-  const runAuthorized = useAuthorizedCall(requestSignIn);
+  const runAuthorizedCall = useAuthorizedCall(requestSignIn);
   const deleteLocalShare = useDatabaseWrite(['shares'], deleteShareByCode);
 
   async function revokeShare(token: string, code: string): Promise<void> {
@@ -32,7 +32,7 @@ export function useRevokeShare(requestSignIn: RequestSignIn): Revocation {
 
   const { mutateAsync, isPending, variables } = useMutation({
     mutationFn: (code: string) =>
-      runAuthorized(({ token }) => revokeShare(token, code)),
+      runAuthorizedCall(({ token }) => revokeShare(token, code)),
   });
 
   return {

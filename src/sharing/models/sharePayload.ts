@@ -8,9 +8,9 @@ import { listExerciseIds } from '../../workouts/utils/blockIds';
 
 export const PAYLOAD_VERSION = 1;
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-export const MAX_PAYLOAD_BYTES = 1 * BYTES_PER_MEGABYTE;
-export const MAX_PHOTO_BYTES = 5 * BYTES_PER_MEGABYTE;
+export const BYTES_PER_MEBIBYTE = 1024 * 1024;
+export const MAX_PAYLOAD_BYTES = 1 * BYTES_PER_MEBIBYTE;
+export const MAX_PHOTO_BYTES = 5 * BYTES_PER_MEBIBYTE;
 export const MAX_PHOTOS_PER_SHARE = 100;
 
 export const PHOTO_URL_PREFIX = '/media/';

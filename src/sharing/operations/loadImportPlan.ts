@@ -7,9 +7,9 @@ import { hasFailureReason } from '../models/ShareApiError';
 import type { SharedExercise } from '../models/sharePayload';
 import {
   listCandidatePairs,
-  matchExercises,
+  matchSharedExercises,
   type PhotosByExerciseId,
-} from '../utils/matchExercises';
+} from '../utils/matchSharedExercises';
 import { parsePayload } from '../utils/payloadFormat';
 
 type PlanServices = Pick<Services, 'shareApi' | 'photoStore'>;
@@ -99,7 +99,7 @@ export async function loadImportPlan(
   );
   return {
     payload,
-    exerciseImports: matchExercises(sharedExercises, candidatePairs, {
+    exerciseImports: matchSharedExercises(sharedExercises, candidatePairs, {
       sharedPhotos,
       localPhotos,
     }),

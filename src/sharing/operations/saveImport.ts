@@ -54,7 +54,7 @@ export async function saveImport(
       selectedUpdates,
       photoFileNames,
       createId: services.random.createId,
-      currentTime: services.clock.now(),
+      now: services.clock.now(),
     }),
   );
   return { failedPhotoCount };

@@ -21,7 +21,7 @@ interface ImportOptions {
   /** The stored photos, by the id of the shared exercise. */
   photoFileNames: ReadonlyMap<string, string>;
   createId: () => string;
-  currentTime: number;
+  now: number;
 }
 
 const PROPERTY_BY_FIELD = {
@@ -43,7 +43,7 @@ function pickFields(
 /** Every record gets a new id: none of the sender's ids is stored. */
 export function buildImportRecords(
   { payload, exerciseImports }: ImportPlan,
-  { selectedUpdates, photoFileNames, createId, currentTime }: ImportOptions,
+  { selectedUpdates, photoFileNames, createId, now }: ImportOptions,
 ): ImportRecords {
   const newExercises: Exercise[] = [];
   const exerciseUpdates: ImportRecords['exerciseUpdates'] = [];
@@ -57,7 +57,7 @@ export function buildImportRecords(
       isBuiltIn: false,
       illustrationSlug: sharedExercise.illustrationSlug,
       photoFileName: photoFileNames.get(sharedExercise.id) ?? null,
-      createdAt: currentTime,
+      createdAt: now,
       deletedAt: null,
     };
     const isPhotoMissing = sharedExercise.photoUrl && !exercise.photoFileName;
@@ -86,8 +86,8 @@ export function buildImportRecords(
     color: payload.color,
     isGenerated: false,
     generatorParams: null,
-    createdAt: currentTime,
-    updatedAt: currentTime,
+    createdAt: now,
+    updatedAt: now,
     blocks: assignBlockIds(blocks, createId),
   };
   return { workout, newExercises, exerciseUpdates };

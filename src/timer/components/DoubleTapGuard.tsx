@@ -12,7 +12,7 @@ interface DoubleTapGuardProps extends PropsWithChildren {
   transitionCount: number;
 }
 
-/** Ignores the first touches of a step: they aim at the previous step's controls. */
+/** Ignores touches briefly after each transition, so that a double tap acts once. */
 export function DoubleTapGuard({
   transitionCount,
   children,

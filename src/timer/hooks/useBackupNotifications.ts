@@ -35,7 +35,7 @@ function createScheduler(
   const isMissing = ({ id, body }: LocalNotification): boolean =>
     !scheduled.some(other => other.id === id && other.body === body);
 
-  async function replaceScheduled(
+  async function replaceNotifications(
     expected: LocalNotification[],
   ): Promise<void> {
     const expectedIds = expected.map(({ id }) => id);
@@ -51,7 +51,7 @@ function createScheduler(
 
   return expected => {
     mutex
-      .runExclusive(() => replaceScheduled(expected))
+      .runExclusive(() => replaceNotifications(expected))
       .catch(reportDeviceError);
   };
 }

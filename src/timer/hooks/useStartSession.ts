@@ -14,7 +14,7 @@ export function useStartSession(): (workoutId: string) => Promise<void> {
 
   return async workoutId => {
     speech.prepareEngine().catch(reportDeviceError);
-    // Asked first, so that the lead-in does not run out behind the prompt.
+    // Asked first, so that the lead-in does not elapse during the prompt.
     await requestPermissionOnce().catch(reportDeviceError);
     await startSession(workoutId);
   };

@@ -67,7 +67,7 @@ function applyAction(
   }
 }
 
-/** Catches up to the event's time, then applies its action. */
+/** Advances `player` to `occurredAt`, then applies `action`. */
 export function applyEvent(
   player: Player,
   { action, occurredAt }: PlayerEvent,

@@ -60,7 +60,7 @@ export function canPostponeBlock(player: Player, blockIndex: number): boolean {
 
 /**
  * Moves the block's remaining steps to the end. A rest in progress continues;
- * a set in progress gives way to a lead-in for the next exercise.
+ * a set in progress is replaced by a lead-in for the next exercise.
  */
 export function postponeBlock(
   player: Player,

@@ -1,6 +1,6 @@
 import type { Player } from '../models/player';
 
-/** The player's time stands still once it is paused or has ended. */
+/** Constant while `player` is paused and after it has ended. */
 export function getPlayerTime(player: Player, now: number): number {
   return (
     player.endedAt ?? player.pausedAt ?? Math.max(now, player.stepStartedAt)

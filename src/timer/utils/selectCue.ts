@@ -37,7 +37,7 @@ function isSpeakingAt({ cue, offsetMs }: ScheduledCue, atMs: number): boolean {
   return offsetMs <= atMs && atMs < offsetMs + speechMs;
 }
 
-/** A number that would cut an announcement short only beeps. */
+/** A number that would interrupt an announcement only beeps. */
 function listCountdownCues(
   durationMs: number,
   announcements: ScheduledCue[],

@@ -12,7 +12,7 @@ export interface TargetUpdate {
 /** Returns `target` itself if the user's corrections leave it as it is. */
 function applyCorrections(target: SetTarget, set: SetStep): SetTarget {
   const { values } = set;
-  // A failed set, with no reps, is nothing to aim for.
+  // A failed set, with no reps, does not change the target.
   if (set.target.reps !== null && !values.reps) {
     return target;
   }

@@ -36,8 +36,8 @@ export function WorkoutCard({
   const { id, name } = workout;
   const { color, tint } = palette[workout.color];
   const { showMenu } = useDialogs();
-  const { duplicateWorkout, confirmDeleteWorkout } = useWorkoutActions();
-  const deleteWorkout = (): Promise<boolean> => confirmDeleteWorkout(workout);
+  const { duplicateWorkout, confirmWorkoutDeletion } = useWorkoutActions();
+  const deleteWorkout = (): Promise<boolean> => confirmWorkoutDeletion(workout);
   const options = [
     ...menuOptions,
     { ...DUPLICATE_OPTION, onPress: () => duplicateWorkout(id) },

@@ -16,7 +16,7 @@ interface Draft extends InitialDraft {
   expandedItemId: string | null;
   /** A missing name or exercise is reported only after an attempt to save. */
   failedSaveCount: number;
-  invalidFieldLabels: Set<string>;
+  invalidLabels: Set<string>;
   /** A closed draft is not stored, and ignores a pending Regenerate or swap. */
   isClosed: boolean;
   /**
@@ -28,7 +28,7 @@ interface Draft extends InitialDraft {
   editBlocks: (edit: (blocks: Block[]) => Block[]) => void;
   /** Runs `edit`, and offers Undo until the draft changes again. */
   editWithUndo: (message: string, edit: () => void) => void;
-  toggleItem: (itemId: string) => void;
+  toggleExpandedItem: (itemId: string) => void;
   closeDraft: () => void;
 }
 
@@ -40,11 +40,11 @@ export function createDraftStore(initialDraft: InitialDraft): DraftStore {
     hasUnsavedChanges: initialDraft.hasUnsavedChanges,
     expandedItemId: null,
     failedSaveCount: 0,
-    invalidFieldLabels: new Set(),
+    invalidLabels: new Set(),
     isClosed: false,
 
     assertValidInput() {
-      assertFieldsValid(get().invalidFieldLabels);
+      assertFieldsValid(get().invalidLabels);
     },
 
     editWorkout(changes) {
@@ -79,7 +79,7 @@ export function createDraftStore(initialDraft: InitialDraft): DraftStore {
       });
     },
 
-    toggleItem(itemId) {
+    toggleExpandedItem(itemId) {
       get().assertValidInput();
       set({ expandedItemId: get().expandedItemId === itemId ? null : itemId });
     },

@@ -20,13 +20,13 @@ export function useDraftAutosave(): void {
   });
 
   useEffect(() => {
-    let timeout = setTimeout(() => autosaveDraft(), AUTOSAVE_DELAY_MS);
+    let timeoutId = setTimeout(() => autosaveDraft(), AUTOSAVE_DELAY_MS);
     const unsubscribe = store.subscribe(() => {
-      clearTimeout(timeout);
-      timeout = setTimeout(() => autosaveDraft(), AUTOSAVE_DELAY_MS);
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(() => autosaveDraft(), AUTOSAVE_DELAY_MS);
     });
     return () => {
-      clearTimeout(timeout);
+      clearTimeout(timeoutId);
       unsubscribe();
     };
   }, [store]);

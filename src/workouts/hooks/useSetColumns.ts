@@ -37,13 +37,13 @@ export function useSetColumns(
   sets: SetValues[],
   hasRestColumn: boolean,
 ): SetColumns {
-  const settings = useSettings();
+  const units = useSettings();
   const [shownMetrics, setShownMetrics] = useState([
     ...exercise.targetMetrics,
     ...listUsedMetrics(sets),
   ]);
   const [distanceUnit, setDistanceUnit] = useState(
-    selectInputUnit('distance', sets[0].distance, settings),
+    selectInputUnit('distance', sets[0].distance, units),
   );
 
   const metricColumns = METRICS.filter(metric =>
@@ -54,10 +54,10 @@ export function useSetColumns(
     unit:
       metric === 'distance'
         ? distanceUnit
-        : selectInputUnit(metric, null, settings),
+        : selectInputUnit(metric, null, units),
   }));
 
-  const longUnit = settings.distanceUnit;
+  const longUnit = units.distanceUnit;
   return {
     columns: hasRestColumn ? [...metricColumns, REST_COLUMN] : metricColumns,
     hiddenMetrics: METRICS.filter(metric => !shownMetrics.includes(metric)),

@@ -24,7 +24,7 @@ export const DELETE_OPTION: DialogAction = {
 interface WorkoutActions {
   duplicateWorkout: (workoutId: string) => Promise<void>;
   /** Asks first. Resolves to whether the workout was deleted. */
-  confirmDeleteWorkout: (
+  confirmWorkoutDeletion: (
     workout: Pick<Workout, 'id' | 'name'>,
   ) => Promise<boolean>;
 }
@@ -51,7 +51,7 @@ export function useWorkoutActions(): WorkoutActions {
       const copy = await writeCopy(workoutId);
       showToast(`Saved as “${copy.name}”`);
     },
-    async confirmDeleteWorkout({ id, name }) {
+    async confirmWorkoutDeletion({ id, name }) {
       const isConfirmed = await confirmAction({
         title: `Delete “${name}”?`,
         message: 'Its schedules are deleted too. Its sessions stay in Logs.',

@@ -14,9 +14,9 @@ import { INTERVAL_BLOCK_RESTS_SEC } from './intervals';
 const MIN_BLOCK_SIZE = 3;
 const DEFAULT_REP_COUNT = 10;
 const MAX_REP_COUNT = 40;
-const MIN_TIME_SEC = 15;
-const MAX_TIME_SEC = 60;
-const MAX_DISTANCE_KM = 0.25;
+const MIN_SET_TIME_SEC = 15;
+const MAX_SET_TIME_SEC = 60;
+const MAX_SET_DISTANCE_KM = 0.25;
 
 /** True once in any `MIN_BLOCK_SIZE` consecutive indices, so in any circuit. */
 function isTimedIndex(selectionIndex: number): boolean {
@@ -34,11 +34,11 @@ function createValues(
       return { reps: Math.min(reps || DEFAULT_REP_COUNT, MAX_REP_COUNT) };
     }
     if (distance) {
-      return { distance: Math.min(distance, MAX_DISTANCE_KM) };
+      return { distance: Math.min(distance, MAX_SET_DISTANCE_KM) };
     }
   }
   return {
-    timeSec: clampValue(timeSec || workSec, MIN_TIME_SEC, MAX_TIME_SEC),
+    timeSec: clampValue(timeSec || workSec, MIN_SET_TIME_SEC, MAX_SET_TIME_SEC),
   };
 }
 

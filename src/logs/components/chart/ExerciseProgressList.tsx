@@ -6,7 +6,7 @@ import { ScreenList } from '../../../components/screen/ScreenList';
 import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { METRIC_LABELS, type Metric } from '../../../exercises/models/metrics';
-import { useSetTracked } from '../../hooks/useTrackedExercises';
+import { useSetExerciseTracked } from '../../hooks/useTrackedExercises';
 import type { ExerciseProgress } from '../../models/chart';
 import { listChartMetrics } from '../../utils/recordMetrics';
 import { ChartCard } from './ChartCard';
@@ -32,7 +32,7 @@ export function ExerciseProgressList({
     initialMetric,
   );
   const [metric, setMetric] = useState(initialMetric ?? metrics[0]);
-  const setTracked = useSetTracked();
+  const setExerciseTracked = useSetExerciseTracked();
   const records = progress.records.filter(record => record.metric === metric);
 
   return (
@@ -52,7 +52,7 @@ export function ExerciseProgressList({
               title={`Track ${metric} in PRs`}
               isOn={trackedMetrics.includes(metric)}
               onChange={isOn =>
-                setTracked({ exerciseId: exercise.id, metric }, isOn)
+                setExerciseTracked({ exerciseId: exercise.id, metric }, isOn)
               }
             />
           </ListCard>

@@ -18,7 +18,7 @@ interface PointMarkerProps {
   plotWidth: number;
 }
 
-/** Rings the touched point, and shows its value and day above the plot. */
+/** Highlights the touched point, and shows its value and day above the plot. */
 export function PointMarker({
   point,
   metric,

@@ -6,7 +6,7 @@ import { Section } from '../../../components/Section';
 import { ExerciseThumbnail } from '../../../exercises/components/ExerciseThumbnail';
 import { useSettings } from '../../../settings/hooks/useSettings';
 import {
-  useSetTracked,
+  useSetExerciseTracked,
   useTrackingSuggestions,
 } from '../../hooks/useTrackedExercises';
 import { formatResult } from '../../utils/chartText';
@@ -15,7 +15,7 @@ import { getBestLabel } from '../../utils/recordMetrics';
 /** Renders nothing until the logs hold an exercise to suggest. */
 export function TrackingSuggestions(): ReactElement | null {
   const suggestions = useTrackingSuggestions();
-  const setTracked = useSetTracked();
+  const setExerciseTracked = useSetExerciseTracked();
   const units = useSettings();
   if (!suggestions?.length) {
     return null;
@@ -35,7 +35,7 @@ export function TrackingSuggestions(): ReactElement | null {
                 variant="tinted"
                 label="Track"
                 accessibleName={`Track ${exercise.name}`}
-                onPress={() => setTracked(best, true)}
+                onPress={() => setExerciseTracked(best, true)}
               />
             }
           />

@@ -22,9 +22,9 @@ interface ItemRowProps {
 export function ItemRow({ item, blockKind }: ItemRowProps): ReactElement {
   const { getExercise, lastResults, onOpenExercise, ItemButtons } =
     useEditorDependencies();
-  const settings = useSettings();
+  const units = useSettings();
   const isExpanded = useDraft(draft => draft.expandedItemId === item.id);
-  const toggleItem = useDraft(draft => draft.toggleItem);
+  const toggleExpandedItem = useDraft(draft => draft.toggleExpandedItem);
   const exercise = getExercise(item.exerciseId);
   const lastSets = lastResults?.get(exercise.id);
 
@@ -40,7 +40,7 @@ export function ItemRow({ item, blockKind }: ItemRowProps): ReactElement {
         <Touchable
           aria-expanded={isExpanded}
           accessibilityHint="Shows the sets and options"
-          onPress={() => toggleItem(item.id)}
+          onPress={() => toggleExpandedItem(item.id)}
           style={styles.summary}
         >
           <AppText variant="label">{exercise.name}</AppText>
@@ -51,7 +51,7 @@ export function ItemRow({ item, blockKind }: ItemRowProps): ReactElement {
             />
           )}
           {lastSets && (
-            <Caption>Last time {formatSets(lastSets, settings)}</Caption>
+            <Caption>Last time {formatSets(lastSets, units)}</Caption>
           )}
         </Touchable>
         {ItemButtons && <ItemButtons item={item} />}

@@ -40,7 +40,7 @@ export function WorkoutEditor({
   const blocks = useDraft(draft => draft.workout.blocks);
   const editWorkout = useDraft(draft => draft.editWorkout);
   const failedSaveCount = useDraft(draft => draft.failedSaveCount);
-  const invalidFieldLabels = useDraft(draft => draft.invalidFieldLabels);
+  const invalidLabels = useDraft(draft => draft.invalidLabels);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
 
   useEffect(() => {
@@ -60,7 +60,7 @@ export function WorkoutEditor({
 
   return (
     <EditorContext value={dependencies}>
-      <InvalidFieldsContext value={invalidFieldLabels}>
+      <InvalidFieldsContext value={invalidLabels}>
         <ScreenScrollView ref={scrollViewRef}>
           <EditorHeader />
           {notice}

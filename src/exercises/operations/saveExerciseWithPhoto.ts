@@ -16,7 +16,7 @@ interface PhotoSave {
  * never names a missing file. The launch sweep removes what a kill or a failed
  * deletion leaves behind.
  */
-export async function saveWithPhoto(
+export async function saveExerciseWithPhoto(
   { photoStore, random }: Pick<Services, 'photoStore' | 'random'>,
   { exercise, newPhotoBase64, storedFileName, writeExercise }: PhotoSave,
 ): Promise<void> {

@@ -1,5 +1,5 @@
 import { createFakePhotoStore } from '../../../dev/fakes/fakePhotoStore';
-import { saveWithPhoto } from '../../../src/exercises/operations/saveWithPhoto';
+import { saveExerciseWithPhoto } from '../../../src/exercises/operations/saveExerciseWithPhoto';
 import { buildCustomExercise } from '../../support/builders';
 
 const OLD_BYTES = Uint8Array.of(9, 9);
@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 /** Saves an exercise whose stored row names old.jpg. */
 function saveEdit({ photoFileName = 'old.jpg', ...overrides } = {}) {
-  return saveWithPhoto(
+  return saveExerciseWithPhoto(
     { photoStore, random: { createId: () => 'new' } },
     {
       exercise: buildCustomExercise({ photoFileName }),

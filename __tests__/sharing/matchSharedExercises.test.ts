@@ -1,7 +1,7 @@
 import {
   listCandidatePairs,
-  matchExercises,
-} from '../../src/sharing/utils/matchExercises';
+  matchSharedExercises,
+} from '../../src/sharing/utils/matchSharedExercises';
 import { buildCustomExercise, getBuiltIn } from '../support/builders';
 import { buildPayloadOf } from './sharingSupport';
 
@@ -13,7 +13,9 @@ function findMatches(senderExercises, libraryExercises) {
   const { exercises } = buildPayloadOf(...senderExercises);
   const photos = { sharedPhotos: new Map(), localPhotos: new Map() };
   const pairs = listCandidatePairs(exercises, libraryExercises);
-  return matchExercises(exercises, pairs, photos).map(({ match }) => match);
+  return matchSharedExercises(exercises, pairs, photos).map(
+    ({ match }) => match,
+  );
 }
 
 test.each([{ name: 'SLED  púsh!' }, { bodyParts: ['glutes', 'quads'] }])(

@@ -17,7 +17,9 @@ export interface ImportLookup {
 }
 
 /** Looks up the code in the submitted text, starting with `initialInput`. */
-export function useImportPlan(initialInput: string | undefined): ImportLookup {
+export function useImportLookup(
+  initialInput: string | undefined,
+): ImportLookup {
   const services = useServices();
   const database = useDatabase();
   const [input, setInput] = useState(initialInput);

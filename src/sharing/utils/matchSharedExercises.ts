@@ -89,7 +89,7 @@ function listChangedFields(
  * Matches one to one, so that two shared exercises of the same name stay
  * distinct. A built-in match wins, then the one with the fewest differences.
  */
-export function matchExercises(
+export function matchSharedExercises(
   sharedExercises: SharedExercise[],
   candidatePairs: CandidatePair[],
   photos: Photos,

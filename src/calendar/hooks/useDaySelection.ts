@@ -13,7 +13,7 @@ export interface DaySelection {
 }
 
 /** While today is selected, the selection moves with it at midnight. */
-export function useSelectedDay(): DaySelection {
+export function useDaySelection(): DaySelection {
   const today = toLocalDate(useNow());
   const [otherDate, setOtherDate] = useState<LocalDate | null>(null);
   const selectedDate = otherDate ?? today;
