@@ -7,6 +7,12 @@ import migrationScripts from './migrations/scripts.json';
 /** The database or a transaction. Repository functions accept either. */
 export type Queryable = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
+/** The rows that one page of a list query reads. */
+export interface PageRange {
+  limit: number;
+  offset: number;
+}
+
 export interface Database extends Queryable {
   /** `operation` must query `transaction` only: the database would deadlock. */
   runTransaction<Result>(

@@ -5,17 +5,14 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDatabase } from '../contexts/DatabaseContext';
-import type { Queryable } from '../database/database';
+import type { PageRange, Queryable } from '../database/database';
 import type { Entity } from '../database/queryCache';
 
 interface PagedDatabaseQuery<Item> {
   key: QueryKey;
   entities: readonly Entity[];
   pageSize: number;
-  readPage: (
-    database: Queryable,
-    page: { limit: number; offset: number },
-  ) => Promise<Item[]>;
+  readPage: (database: Queryable, page: PageRange) => Promise<Item[]>;
 }
 
 export interface PagedResult<Item> {

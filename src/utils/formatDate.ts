@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseLocalDate, type LocalDate } from './localDate';
+import { type LocalDate, parseLocalDate, toLocalDate } from './localDate';
 
 const DAY_PATTERNS = {
   /** "8 Jan" */
@@ -33,4 +33,14 @@ export function formatMonth(localDate: LocalDate): string {
 /** "18:02", in the device's time zone. */
 export function formatTimeOfDay(instant: number | Date): string {
   return lightFormat(instant, 'HH:mm');
+}
+
+/** "8 Jan, 18:02", in the device's time zone. */
+export function formatDayAndTime(
+  instant: number,
+  length: keyof typeof DAY_PATTERNS,
+  today: LocalDate,
+): string {
+  const day = formatDay(toLocalDate(instant), length, today);
+  return `${day}, ${formatTimeOfDay(instant)}`;
 }

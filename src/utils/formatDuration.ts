@@ -1,25 +1,26 @@
-/** A value and its unit, kept apart so that each can have its own text style. */
-export interface Quantity {
-  value: string;
-  unit: string;
-}
-
-export function joinQuantity({ value, unit }: Quantity): string {
-  return `${value} ${unit}`.trim();
-}
+import type { Quantity } from './quantity';
 
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+/** 3725 → 1 hour, 2 minutes and 5 seconds. A fraction of a second is dropped. */
+export function splitDuration(
+  durationSec: number,
+): Record<'hours' | 'minutes' | 'seconds', number> {
+  return {
+    hours: Math.floor(durationSec / 3600),
+    minutes: Math.floor(durationSec / 60) % 60,
+    seconds: Math.floor(durationSec) % 60,
+  };
+}
+
 /** 27 → "0:27"; 3725 → "1:02:05" */
 export function formatClock(durationSec: number): string {
-  const hours = Math.floor(durationSec / 3600);
-  const minutes = Math.floor(durationSec / 60) % 60;
-  const seconds = padTwoDigits(Math.floor(durationSec) % 60);
+  const { hours, minutes, seconds } = splitDuration(durationSec);
   return hours > 0
-    ? `${hours}:${padTwoDigits(minutes)}:${seconds}`
-    : `${minutes}:${seconds}`;
+    ? `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`
+    : `${minutes}:${padTwoDigits(seconds)}`;
 }
 
 /** Exact: 90 → 90 s; 120 → 2 min; 150 → 2:30 min */

@@ -15,3 +15,11 @@ export function toLocalDate(instant: number | Date): LocalDate {
 export function parseLocalDate(localDate: LocalDate): Date {
   return parseISO(localDate);
 }
+
+/** "18:05" → [18, 5] */
+export function parseTimeOfDay(
+  timeOfDay: string,
+): [hour: number, minute: number] {
+  const [hour, minute] = timeOfDay.split(':').map(Number);
+  return [hour, minute];
+}

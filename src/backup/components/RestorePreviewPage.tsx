@@ -8,8 +8,7 @@ import { Notice } from '../../components/Notice';
 import { SheetPage } from '../../components/overlays/SheetPage';
 import { accent, colors, sizes } from '../../constants/theme';
 import { useToday } from '../../hooks/useToday';
-import { formatDay, formatTimeOfDay } from '../../utils/formatDate';
-import { toLocalDate } from '../../utils/localDate';
+import { formatDayAndTime } from '../../utils/formatDate';
 import type { RestorePreviewContent } from '../models/dataPage';
 import { CountTable } from './CountTable';
 import { MissingPhotosNotice } from './MissingPhotosNotice';
@@ -22,7 +21,7 @@ export function RestorePreviewPage({
   onRestore,
   onClose,
 }: RestorePreviewContent & { onClose: () => void }): ReactElement {
-  const exportDay = formatDay(toLocalDate(exportedAt), 'medium', useToday());
+  const exportTime = formatDayAndTime(exportedAt, 'medium', useToday());
   const { color, tint } = accent;
   return (
     <SheetPage
@@ -37,7 +36,7 @@ export function RestorePreviewPage({
     >
       <ListCard tint={tint}>
         <ListRow
-          title={`Exported ${exportDay}, ${formatTimeOfDay(exportedAt)}`}
+          title={`Exported ${exportTime}`}
           subtitle="Checked and ready to restore"
           leading={
             <Icon

@@ -1,6 +1,7 @@
 import type { Database } from '../../database/database';
 import type { Exercise } from '../../exercises/models/exercise';
 import { listPhotoFileNames } from '../../exercises/repositories/exerciseRepository';
+import { createPhotoFileName } from '../../exercises/utils/photoFileName';
 import type { PhotoStore } from '../../services/photoStore';
 import type { Services } from '../../services/services';
 import { throwSaveError } from '../../utils/UserFacingError';
@@ -32,7 +33,7 @@ function renamePhotos(
     if (!readBytes) {
       return exercise;
     }
-    const photoFileName = `${createId()}.jpg`;
+    const photoFileName = createPhotoFileName(createId);
     readersByFileName.set(photoFileName, readBytes);
     return { ...exercise, photoFileName };
   });

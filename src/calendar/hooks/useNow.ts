@@ -1,8 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
-
-const MINUTE_MS = 60_000;
 
 /** The clock's time, read again at each full minute and on foreground. */
 export function useNow(): number {
@@ -11,7 +10,7 @@ export function useNow(): number {
 
   useForegroundEffect(() => setNow(clock.now()));
   useEffect(() => {
-    const delayMs = MINUTE_MS - (now % MINUTE_MS);
+    const delayMs = millisecondsInMinute - (now % millisecondsInMinute);
     const timeoutId = setTimeout(() => setNow(clock.now()), delayMs);
     return () => clearTimeout(timeoutId);
   }, [clock, now]);

@@ -3,13 +3,13 @@ import { showToast } from '../../components/toast';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import { useDialogs } from '../../hooks/useDialogs';
-import { UserFacingError } from '../../utils/UserFacingError';
+import { assertNoFieldErrors, type FieldErrors } from '../../utils/validation';
 import { scheduleSchema, type Schedule } from '../models/schedule';
 import {
   deleteSchedule,
   saveSchedule,
 } from '../repositories/scheduleRepository';
-import { validateSchedule, type ScheduleErrors } from '../utils/scheduleDraft';
+import { validateSchedule } from '../utils/scheduleDraft';
 import { useReminderPermission } from './useReminderPermission';
 
 const SETTINGS_OFFER = {
@@ -32,7 +32,7 @@ export interface ScheduleForm {
   updateDraft: (changes: Partial<Schedule>) => void;
   hasChanges: boolean;
   /** Empty until the first attempt to save. */
-  errors: ScheduleErrors;
+  errors: FieldErrors<Schedule>;
   /** Resolves to whether the editor can close. Rejects an invalid draft. */
   saveDraft: () => Promise<boolean>;
   /** Asks first. Resolves to whether the schedule was deleted. */
@@ -51,10 +51,7 @@ export function useScheduleForm(initialSchedule: Schedule): ScheduleForm {
 
   async function saveDraft(): Promise<boolean> {
     setIsSubmitted(true);
-    const [firstError] = Object.values(validateSchedule(draft, clock.now()));
-    if (firstError) {
-      throw new UserFacingError(firstError);
-    }
+    assertNoFieldErrors(validateSchedule(draft, clock.now()));
     const isReminderRequested = draft.remind && permission !== 'denied';
     const remind = isReminderRequested && (await requestPermission());
     await writeSchedule(scheduleSchema.parse({ ...draft, remind }));

@@ -2,7 +2,7 @@ import type {
   LocalNotification,
   NotificationTrigger,
 } from '../../services/notifications';
-import { toLocalDate } from '../../utils/localDate';
+import { parseTimeOfDay, toLocalDate } from '../../utils/localDate';
 import type { NamedSchedule } from '../models/schedule';
 import {
   findNextOccurrence,
@@ -48,7 +48,7 @@ function planRepeatingReminder(
   if (repeat === 'none' || !firstFiring || firstFiring.localDate < startDate) {
     return null;
   }
-  const [hour, minute] = timeOfDay.split(':').map(Number);
+  const [hour, minute] = parseTimeOfDay(timeOfDay);
   const [weekday] = weekdays;
   return {
     schedule,

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import { formatTimeOfDay } from '../../utils/formatDate';
 import { toLocalDate, type LocalDate } from '../../utils/localDate';
+import { type FieldErrors, toFieldErrors } from '../../utils/validation';
 import {
   scheduleSchema,
   type RepeatRule,
@@ -11,8 +12,6 @@ import { getWeekday, shiftDate } from './calendarDays';
 import { findNextOccurrence, hasEndedBefore } from './occurrences';
 
 const DEFAULT_TIME_OF_DAY = '18:00';
-
-export type ScheduleErrors = Partial<Record<keyof Schedule, string>>;
 
 /** The default time on `preferredDate`, or a later start if that has passed. */
 function getDefaultStart(
@@ -63,11 +62,11 @@ export function changeRepeatRule(
   return { ...draft, repeat, weekdays };
 }
 
-export function validateSchedule(draft: Schedule, now: number): ScheduleErrors {
-  const issues = scheduleSchema.safeParse(draft).error?.issues ?? [];
-  const errors: ScheduleErrors = Object.fromEntries(
-    issues.map(({ path, message }) => [path[0], message]),
-  );
+export function validateSchedule(
+  draft: Schedule,
+  now: number,
+): FieldErrors<Schedule> {
+  const errors = toFieldErrors(scheduleSchema.safeParse(draft).error);
   if (hasEndedBefore(draft, toLocalDate(now))) {
     errors.startDate = 'Choose today or a later date';
   } else if (draft.repeat === 'none' && !findNextOccurrence(draft, now)) {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatClock } from '../../utils/formatDuration';
+import { formatClock, splitDuration } from '../../utils/formatDuration';
 import { EqualColumns } from '../EqualColumns';
 import { NumberWheel } from './NumberWheel';
 import { WheelField, type WheelFieldProps } from './WheelField';
@@ -10,11 +10,7 @@ export function DurationField({
   onChange,
   ...fieldProps
 }: WheelFieldProps<number>): ReactElement {
-  const parts = {
-    hours: Math.floor(value / 3600),
-    minutes: Math.floor(value / 60) % 60,
-    seconds: value % 60,
-  };
+  const parts = splitDuration(value);
   return (
     <WheelField
       {...fieldProps}

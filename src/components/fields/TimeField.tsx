@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { padTwoDigits } from '../../utils/formatDuration';
+import { parseTimeOfDay } from '../../utils/localDate';
 import { EqualColumns } from '../EqualColumns';
 import { NumberWheel } from './NumberWheel';
 import { WheelField, type WheelFieldProps } from './WheelField';
@@ -13,7 +14,7 @@ export function TimeField({
   return (
     <WheelField
       {...fieldProps}
-      value={value.split(':').map(Number)}
+      value={parseTimeOfDay(value)}
       valueText={value}
       onChange={parts => onChange(parts.map(padTwoDigits).join(':'))}
       renderWheels={([hour, minute], setDraft) => (

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Caption } from '../../components/Caption';
 import { metricColors } from '../../constants/theme';
 import { useSettings } from '../../settings/hooks/useSettings';
-import { joinQuantity, toDurationQuantity } from '../../utils/formatDuration';
+import { toDurationQuantity } from '../../utils/formatDuration';
 import { formatCount } from '../../utils/formatNumber';
+import { joinQuantity } from '../../utils/quantity';
 import type { SetValues } from '../models/metrics';
 import { summarizeSets } from '../utils/metricFormat';
 

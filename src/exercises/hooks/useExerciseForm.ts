@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { assertFieldsValid } from '../../components/fields/InvalidFieldsContext';
 import { UserFacingError } from '../../utils/UserFacingError';
+import type { FieldErrors } from '../../utils/validation';
 import type { Exercise } from '../models/exercise';
-import type { DraftErrors, ExerciseDraft } from '../models/exerciseDraft';
+import type { ExerciseDraft } from '../models/exerciseDraft';
 import { parseDraft } from '../utils/parseDraft';
 
 export interface ExerciseFormState {
   draft: ExerciseDraft;
-  errors: DraftErrors;
+  errors: FieldErrors<ExerciseDraft>;
   hasChanges: boolean;
   invalidLabels: Set<string>;
   updateDraft: (changes: Partial<ExerciseDraft>) => void;

@@ -24,6 +24,3 @@ export const STORED_EXERCISE_DRAFT = {
   key: 'exerciseDraft',
   schema: exerciseDraftSchema,
 };
-
-/** A message per invalid field, by field name. */
-export type DraftErrors = Partial<Record<string, string>>;

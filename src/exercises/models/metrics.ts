@@ -11,6 +11,14 @@ import {
 export const METRICS = ['reps', 'distance', 'time', 'weight'] as const;
 export type Metric = (typeof METRICS)[number];
 
+/** The metric that shows an exercise's progress most clearly comes first. */
+export const METRICS_BY_RELEVANCE: Metric[] = [
+  'weight',
+  'distance',
+  'reps',
+  'time',
+];
+
 export const METRIC_LABELS: Record<Metric, string> = {
   reps: 'Reps',
   distance: 'Distance',

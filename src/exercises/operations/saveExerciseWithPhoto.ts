@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Services } from '../../services/services';
 import { throwSaveError } from '../../utils/UserFacingError';
 import type { Exercise } from '../models/exercise';
+import { createPhotoFileName } from '../utils/photoFileName';
 
 interface PhotoSave {
   exercise: Exercise;
@@ -20,7 +21,7 @@ export async function saveExerciseWithPhoto(
   { photoStore, random }: Pick<Services, 'photoStore' | 'random'>,
   { exercise, newPhotoBase64, storedFileName, writeExercise }: PhotoSave,
 ): Promise<void> {
-  const newFileName = `${random.createId()}.jpg`;
+  const newFileName = createPhotoFileName(random.createId);
   let { photoFileName } = exercise;
   try {
     if (newPhotoBase64 !== null) {

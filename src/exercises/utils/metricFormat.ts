@@ -4,12 +4,13 @@ import {
   toDisplayValue,
   type MeasurementUnit,
 } from '../../settings/utils/units';
+import { toDurationQuantity } from '../../utils/formatDuration';
+import { formatCount, formatNumber } from '../../utils/formatNumber';
 import {
   joinQuantity,
-  toDurationQuantity,
   type Quantity,
-} from '../../utils/formatDuration';
-import { formatNumber, pluralizeNoun } from '../../utils/formatNumber';
+  toCountQuantity,
+} from '../../utils/quantity';
 import {
   FIELD_BY_METRIC,
   METRICS,
@@ -35,10 +36,7 @@ export function toMetricQuantity(
 ): Quantity {
   switch (metric) {
     case 'reps':
-      return {
-        value: formatNumber(storedValue),
-        unit: pluralizeNoun(storedValue, 'rep'),
-      };
+      return toCountQuantity(storedValue, 'rep');
     case 'time':
       return toDurationQuantity(storedValue);
     case 'weight':
@@ -83,7 +81,7 @@ export function formatSets(
 ): string {
   const summary = summarizeSets(sets, units).map(joinQuantity).join(', ');
   if (summary === '') {
-    return `${sets.length} ${pluralizeNoun(sets.length, 'set')}`;
+    return formatCount(sets.length, 'set');
   }
   return sets.length > 1 ? `${sets.length} × ${summary}` : summary;
 }

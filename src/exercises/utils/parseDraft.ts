@@ -1,5 +1,6 @@
+import { type FieldErrors, toFieldErrors } from '../../utils/validation';
 import { exerciseSchema, type Exercise } from '../models/exercise';
-import type { DraftErrors, ExerciseDraft } from '../models/exerciseDraft';
+import type { ExerciseDraft } from '../models/exerciseDraft';
 import { fitDefaultTarget } from './exerciseDefaults';
 
 /** The app numbers the steps, so a typed "1." or "-" would show twice. */
@@ -16,7 +17,7 @@ function splitText(text: string, separator: string): string[] {
 /** `exercise` is undefined if there are errors. */
 export function parseDraft(draft: ExerciseDraft): {
   exercise: Exercise | undefined;
-  errors: DraftErrors;
+  errors: FieldErrors<ExerciseDraft>;
 } {
   const { data, error } = exerciseSchema.safeParse({
     ...draft,
@@ -27,9 +28,7 @@ export function parseDraft(draft: ExerciseDraft): {
     defaultTarget: fitDefaultTarget(draft.defaultTarget, draft.targetMetrics),
     isAssisted: draft.isAssisted && draft.targetMetrics.includes('weight'),
   });
-  const errors: DraftErrors = Object.fromEntries(
-    error?.issues.map(({ path, message }) => [path[0], message]) ?? [],
-  );
+  const errors = toFieldErrors(error);
   errors.targetMetrics &&= 'Choose at least one thing to track';
   return { exercise: data, errors };
 }

@@ -1,16 +1,20 @@
 import type { UnitSettings } from '../../settings/models/settings';
-import { joinQuantity, type Quantity } from '../../utils/formatDuration';
-import { pluralizeNoun } from '../../utils/formatNumber';
-import type { Metric, SetValues } from '../models/metrics';
+import {
+  joinQuantity,
+  type Quantity,
+  toCountQuantity,
+} from '../../utils/quantity';
+import {
+  type Metric,
+  METRICS_BY_RELEVANCE,
+  type SetValues,
+} from '../models/metrics';
 import { summarizeSets } from './metricFormat';
-
-/** The metric that says most about progress comes first. */
-const METRICS_BY_PRIORITY: Metric[] = ['weight', 'distance', 'reps', 'time'];
 
 export function selectMainBest<Best extends { metric: Metric }>(
   bests: readonly Best[],
 ): Best | undefined {
-  return METRICS_BY_PRIORITY.flatMap(metric =>
+  return METRICS_BY_RELEVANCE.flatMap(metric =>
     bests.filter(best => best.metric === metric),
   ).at(0);
 }
@@ -22,10 +26,7 @@ export function summarizeResult(
 ): { metric: Metric; quantity: Quantity; otherValues: string[] } {
   const quantities = summarizeSets(sets, units);
   if (quantities.length === 0) {
-    const quantity = {
-      value: String(sets.length),
-      unit: pluralizeNoun(sets.length, 'set'),
-    };
+    const quantity = toCountQuantity(sets.length, 'set');
     return { metric: 'reps', quantity, otherValues: [] };
   }
   const [{ metric, value, unit }, ...others] = quantities;

@@ -4,16 +4,9 @@ import {
   EQUIPMENT_LABELS,
   EXERCISE_TYPE_LABELS,
 } from '../../exercises/models/categoryLabels';
+import { formatSelection } from '../../utils/formatSelection';
 import { DEFAULT_MAX_LEVEL, type Criteria } from '../models/criteria';
 import { findShortcutLabel } from './editCriteria';
-
-/** "Any"; "Bodyweight"; "Bodyweight + 2" */
-function formatSelection(firstLabel: string, count: number): string {
-  if (count === 0) {
-    return 'Any';
-  }
-  return count > 1 ? `${firstLabel} + ${count - 1}` : firstLabel;
-}
 
 export function summarizeBodyParts({ bodyParts }: Criteria): string {
   return (

@@ -1,6 +1,7 @@
 import type { SetValues } from '../../exercises/models/metrics';
 import type { BlockTemplate } from '../../workouts/models/block';
 import type { Workout } from '../../workouts/models/workout';
+import { mapBlockItems } from '../../workouts/utils/blockStructure';
 import { estimateDurationSec } from '../../workouts/utils/estimateDuration';
 import type { Criteria, GeneratorParams } from '../models/criteria';
 import type { GeneratedBlocks } from '../models/generation';
@@ -28,12 +29,9 @@ export function createDraftFields(
     color: STYLE_APPEARANCES[criteria.style].color,
     isGenerated: true,
     generatorParams: { ...criteria, durationMismatch },
-    blocks: blocks.map(block => ({
-      ...block,
-      items: block.items.map(({ exerciseId, sets }) => ({
-        exerciseId,
-        sets: applyLastWeight(sets, loggedSetsByExerciseId.get(exerciseId)),
-      })),
+    blocks: mapBlockItems(blocks, ({ exerciseId, sets }) => ({
+      exerciseId,
+      sets: applyLastWeight(sets, loggedSetsByExerciseId.get(exerciseId)),
     })),
   };
 }

@@ -6,7 +6,7 @@ import { Figure } from '../../components/Figure';
 import { metricColors, sizes, spacing } from '../../constants/theme';
 import { summarizeSets } from '../../exercises/utils/metricFormat';
 import { useSettings } from '../../settings/hooks/useSettings';
-import { joinQuantity } from '../../utils/formatDuration';
+import { joinQuantity } from '../../utils/quantity';
 import type { SetLog } from '../models/session';
 
 const MIN_COLUMN_WIDTH = 64;

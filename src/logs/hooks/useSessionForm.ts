@@ -2,9 +2,9 @@ import { useState, type Dispatch, type SetStateAction } from 'react';
 import { assertFieldsValid } from '../../components/fields/InvalidFieldsContext';
 import { useDatabase } from '../../contexts/DatabaseContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { UserFacingError } from '../../utils/UserFacingError';
+import { assertNoFieldErrors, type FieldErrors } from '../../utils/validation';
 import { findWorkout } from '../../workouts/repositories/workoutRepository';
-import type { DraftErrors, SessionDraft } from '../models/sessionDraft';
+import type { SessionDraft } from '../models/sessionDraft';
 import { createSetLogs } from '../utils/createSetLogs';
 import { fillDraft, fromSessionDraft } from '../utils/sessionDraft';
 import { validateDraft } from '../utils/validateDraft';
@@ -14,7 +14,7 @@ export interface SessionForm {
   draft: SessionDraft;
   setDraft: Dispatch<SetStateAction<SessionDraft>>;
   hasChanges: boolean;
-  errors: DraftErrors;
+  errors: FieldErrors<SessionDraft>;
   /** The value for InvalidFieldsContext. */
   invalidLabels: Set<string>;
   fillFromWorkout: (workoutId: string) => Promise<void>;
@@ -45,12 +45,7 @@ export function useSessionForm(initialDraft: SessionDraft): SessionForm {
     },
     async saveDraft() {
       setIsSubmitted(true);
-      const [firstError] = Object.values(
-        validateDraft(draft, clock.now(), true),
-      );
-      if (firstError) {
-        throw new UserFacingError(firstError);
-      }
+      assertNoFieldErrors(validateDraft(draft, clock.now(), true));
       assertFieldsValid(invalidLabels);
       const { session, sets } = fromSessionDraft(draft);
       await completeSession(

@@ -25,5 +25,3 @@ export interface SessionDraft extends Omit<
   notes: string;
   exercises: DraftExercise[];
 }
-
-export type DraftErrors = Partial<Record<keyof SessionDraft, string>>;

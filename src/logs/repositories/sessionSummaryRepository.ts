@@ -1,5 +1,5 @@
 import { and, between, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../database/database';
+import type { PageRange, Queryable } from '../../database/database';
 import { exercises } from '../../database/schema/exercises';
 import { personalRecords, sessions, setLogs } from '../../database/schema/logs';
 import { EXERCISE_SUMMARY_COLUMNS } from '../../exercises/repositories/exerciseRepository';
@@ -10,7 +10,7 @@ import { IS_COMPLETED } from './sessionRepository';
 /** Lists one page of completed sessions, newest first. */
 export async function listSessionSummaries(
   database: Queryable,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: PageRange,
   condition?: SQL,
 ): Promise<SessionSummary[]> {
   const isSessionSet = eq(setLogs.sessionId, sessions.id);

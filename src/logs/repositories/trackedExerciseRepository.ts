@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { Queryable } from '../../database/database';
+import type { PageRange, Queryable } from '../../database/database';
 import { exercises } from '../../database/schema/exercises';
 import { trackedExercises } from '../../database/schema/logs';
 import type { Metric } from '../../exercises/models/metrics';
@@ -35,7 +35,7 @@ export async function listTrackedMetrics(
 /** Lists one page of tracked exercises, by name. */
 export async function listTrackedSummaries(
   database: Queryable,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: PageRange,
 ): Promise<TrackedExerciseSummary[]> {
   const rows = await database
     .select({

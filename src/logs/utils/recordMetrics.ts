@@ -1,8 +1,8 @@
-import type { Metric } from '../../exercises/models/metrics';
+import {
+  type Metric,
+  METRICS_BY_RELEVANCE,
+} from '../../exercises/models/metrics';
 import type { RecordRules } from '../models/personalRecord';
-
-/** The metric that shows an exercise's progress most clearly comes first. */
-const METRICS_BY_RELEVANCE: Metric[] = ['weight', 'distance', 'reps', 'time'];
 
 const BEST_LABELS: Record<Metric, string> = {
   weight: 'Best weight',

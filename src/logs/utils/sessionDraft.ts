@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
 import { set } from 'date-fns/set';
 import {
@@ -7,9 +8,10 @@ import {
 import { groupItems } from '../../utils/collections';
 import { formatTimeOfDay } from '../../utils/formatDate';
 import {
-  parseLocalDate,
-  toLocalDate,
   type LocalDate,
+  parseLocalDate,
+  parseTimeOfDay,
+  toLocalDate,
 } from '../../utils/localDate';
 import type { Workout } from '../../workouts/models/workout';
 import { estimateDurationSec } from '../../workouts/utils/estimateDuration';
@@ -109,12 +111,12 @@ export function moveDraft(
   ) {
     return draft;
   }
-  const [hours, minutes] = timeOfDay.split(':').map(Number);
+  const [hours, minutes] = parseTimeOfDay(timeOfDay);
   const minuteStart = set(parseLocalDate(localDate), { hours, minutes });
   return {
     ...draft,
     localDate,
-    startedAt: minuteStart.getTime() + (draft.startedAt % 60_000),
+    startedAt: minuteStart.getTime() + (draft.startedAt % millisecondsInMinute),
   };
 }
 

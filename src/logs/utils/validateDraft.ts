@@ -1,18 +1,19 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { toLocalDate } from '../../utils/localDate';
 import { nameSchema, notesSchema } from '../../utils/textSchemas';
-import type { DraftErrors, SessionDraft } from '../models/sessionDraft';
+import { type FieldErrors, findErrorMessage } from '../../utils/validation';
+import type { SessionDraft } from '../models/sessionDraft';
 
 /** Has no entry for a valid field. Empty fields are errors only if `isSubmitted`. */
 export function validateDraft(
   draft: SessionDraft,
   now: number,
   isSubmitted: boolean,
-): DraftErrors {
-  const errors: DraftErrors = {};
-  const nameError = nameSchema.safeParse(draft.workoutName).error;
+): FieldErrors<SessionDraft> {
+  const errors: FieldErrors<SessionDraft> = {};
+  const nameError = findErrorMessage(nameSchema, draft.workoutName);
   if (nameError && (isSubmitted || draft.workoutName.trim() !== '')) {
-    errors.workoutName = nameError.issues[0].message;
+    errors.workoutName = nameError;
   }
   const isInFuture = startOfMinute(draft.startedAt).getTime() > now;
   if (isInFuture && draft.localDate > toLocalDate(now)) {
@@ -23,9 +24,9 @@ export function validateDraft(
   if (isSubmitted && draft.exercises.length === 0) {
     errors.exercises = 'Add at least one exercise';
   }
-  const notesError = notesSchema.safeParse(draft.notes).error;
+  const notesError = findErrorMessage(notesSchema, draft.notes);
   if (notesError) {
-    errors.notes = notesError.issues[0].message;
+    errors.notes = notesError;
   }
   return errors;
 }

@@ -9,8 +9,9 @@ import { accent, metricColors, spacing } from '../../constants/theme';
 import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
 import { SetSummary } from '../../exercises/components/SetSummary';
 import type { SetTarget } from '../../exercises/models/metrics';
-import { joinQuantity, toDurationQuantity } from '../../utils/formatDuration';
+import { toDurationQuantity } from '../../utils/formatDuration';
 import { formatCount } from '../../utils/formatNumber';
+import { joinQuantity } from '../../utils/quantity';
 import {
   BLOCK_KIND_LABELS,
   BLOCK_PHASE_LABELS,

@@ -7,9 +7,8 @@ import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
 import { accent, spacing } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
-import { formatDay, formatTimeOfDay } from '../../utils/formatDate';
-import { toLocalDate } from '../../utils/localDate';
+import { useToday } from '../../hooks/useToday';
+import { formatDayAndTime } from '../../utils/formatDate';
 import { useCodeActions } from '../hooks/useCodeActions';
 import type { PublishedShare } from '../models/apiContract';
 
@@ -24,7 +23,7 @@ export function PublishedCodeCard({
   isRevoking,
   onRevoke,
 }: PublishedCodeCardProps): ReactElement {
-  const today = toLocalDate(useServices().clock.now());
+  const today = useToday();
   const { copyCode, sendCode } = useCodeActions();
   return (
     <Card style={styles.card}>
@@ -47,8 +46,7 @@ export function PublishedCodeCard({
         <View style={styles.text}>
           <AppText variant="headline">{workoutName}</AppText>
           <Caption>
-            Published {formatDay(toLocalDate(createdAt), 'short', today)},{' '}
-            {formatTimeOfDay(createdAt)}
+            Published {formatDayAndTime(createdAt, 'short', today)}
           </Caption>
         </View>
         <Button

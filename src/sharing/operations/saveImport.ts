@@ -1,3 +1,4 @@
+import { createPhotoFileName } from '../../exercises/utils/photoFileName';
 import type { Services } from '../../services/services';
 import type { ImportPlan, SelectedUpdates } from '../models/importPlan';
 import { buildImportRecords, type ImportRecords } from '../utils/importRecords';
@@ -27,7 +28,7 @@ async function storeImportPhotos(
   await Promise.allSettled(
     requiredImports.map(async ({ sharedExercise, photoBytes }) => {
       if (photoBytes) {
-        const fileName = `${random.createId()}.jpg`;
+        const fileName = createPhotoFileName(random.createId);
         await photoStore.writePhoto(fileName, photoBytes);
         photoFileNames.set(sharedExercise.id, fileName);
       }

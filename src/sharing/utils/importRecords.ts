@@ -4,6 +4,8 @@ import {
 } from '../../exercises/models/exercise';
 import type { Workout } from '../../workouts/models/workout';
 import { assignBlockIds } from '../../workouts/utils/blockIds';
+import { mapBlockItems } from '../../workouts/utils/blockStructure';
+import { createEmptyWorkout } from '../../workouts/utils/createWorkout';
 import type {
   ImportPlan,
   SelectedUpdates,
@@ -73,21 +75,14 @@ export function buildImportRecords(
     }
   }
 
-  const blocks = payload.blocks.map(block => ({
-    ...block,
-    items: block.items.map(item => ({
-      ...item,
-      exerciseId: localIdsBySharedId[item.exerciseId],
-    })),
+  const blocks = mapBlockItems(payload.blocks, item => ({
+    ...item,
+    exerciseId: localIdsBySharedId[item.exerciseId],
   }));
   const workout: Workout = {
-    id: createId(),
+    ...createEmptyWorkout(createId(), now),
     name: payload.name,
     color: payload.color,
-    isGenerated: false,
-    generatorParams: null,
-    createdAt: now,
-    updatedAt: now,
     blocks: assignBlockIds(blocks, createId),
   };
   return { workout, newExercises, exerciseUpdates };

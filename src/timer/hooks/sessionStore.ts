@@ -5,7 +5,7 @@ import { deleteSession } from '../../logs/repositories/sessionRepository';
 import type { Services } from '../../services/services';
 import { toLocalDate } from '../../utils/localDate';
 import { throwSaveError, UserFacingError } from '../../utils/UserFacingError';
-import { findWorkout } from '../../workouts/repositories/workoutRepository';
+import { getWorkout } from '../../workouts/repositories/workoutRepository';
 import type {
   ActiveSession,
   EndedSession,
@@ -74,10 +74,7 @@ export function createSessionStore({
     if (store.getState().session) {
       throw new UserFacingError('Another workout is in progress');
     }
-    const workout = await findWorkout(database, workoutId);
-    if (!workout) {
-      throw new UserFacingError('This workout has been deleted');
-    }
+    const workout = await getWorkout(database, workoutId);
     const now = clock.now();
     const session = {
       id: random.createId(),

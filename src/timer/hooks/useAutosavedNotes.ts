@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useUpdateSessionNotes } from '../../logs/hooks/useSessions';
 import { notesSchema } from '../../utils/textSchemas';
 import { getUserMessage } from '../../utils/UserFacingError';
+import { findErrorMessage } from '../../utils/validation';
 
 interface AutosavedNotes {
   value: string;
@@ -19,10 +20,10 @@ export function useAutosavedNotes(sessionId: string): AutosavedNotes {
     value,
     error,
     onChangeText(text) {
-      const result = notesSchema.safeParse(text);
+      const validationError = findErrorMessage(notesSchema, text);
       setValue(text);
-      setError(result.error?.issues[0].message);
-      if (result.success) {
+      setError(validationError);
+      if (validationError === undefined) {
         updateNotes(sessionId, text).catch(cause =>
           setError(getUserMessage(cause)),
         );

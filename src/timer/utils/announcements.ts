@@ -1,6 +1,6 @@
 import { summarizeSets } from '../../exercises/utils/metricFormat';
-import { joinQuantity, type Quantity } from '../../utils/formatDuration';
 import { formatCount } from '../../utils/formatNumber';
+import { joinQuantity, type Quantity } from '../../utils/quantity';
 import type { CueContext } from '../models/cue';
 import type { Player, SetStep } from '../models/player';
 import { findNextSet, getCurrentStep, isSetStep } from './stepQueries';

@@ -1,6 +1,7 @@
 import type { SetTarget } from '../../exercises/models/metrics';
 import { groupItems } from '../../utils/collections';
 import type { Block, BlockItem } from '../../workouts/models/block';
+import { mapBlockItems } from '../../workouts/utils/blockStructure';
 import type { Player, SetStep } from '../models/player';
 
 export interface TargetUpdate {
@@ -60,11 +61,8 @@ export function applyTargetUpdates(
   const setsByItemId = new Map(
     updates.map(({ item, sets }) => [item.id, sets]),
   );
-  return blocks.map(block => ({
-    ...block,
-    items: block.items.map(item => ({
-      ...item,
-      sets: setsByItemId.get(item.id) ?? item.sets,
-    })),
+  return mapBlockItems(blocks, item => ({
+    ...item,
+    sets: setsByItemId.get(item.id) ?? item.sets,
   }));
 }

@@ -1,4 +1,9 @@
-import type { Block, BlockItem, BlockKind } from '../models/block';
+import type {
+  Block,
+  BlockItem,
+  BlockKind,
+  BlockTemplate,
+} from '../models/block';
 import { resizeSets } from './setEdits';
 
 function copyRest(item: BlockItem, restSource: BlockItem | null): BlockItem {
@@ -64,4 +69,12 @@ export function setRoundCount(block: Block, roundCount: number): Block {
     sets: resizeSets(item.sets, roundCount),
   }));
   return { ...block, items };
+}
+
+/** Applies `mapItem` to every item of every block. */
+export function mapBlockItems<AnyBlock extends BlockTemplate>(
+  blocks: readonly AnyBlock[],
+  mapItem: (item: AnyBlock['items'][number]) => AnyBlock['items'][number],
+): AnyBlock[] {
+  return blocks.map(block => ({ ...block, items: block.items.map(mapItem) }));
 }

@@ -1,8 +1,6 @@
-import {
-  joinQuantity,
-  toRoundedDurationQuantity,
-} from '../../utils/formatDuration';
+import { toRoundedDurationQuantity } from '../../utils/formatDuration';
 import { formatCount } from '../../utils/formatNumber';
+import { joinQuantity } from '../../utils/quantity';
 import type { WorkoutSummary } from '../models/workout';
 
 /** "48 min · 6 exercises" */

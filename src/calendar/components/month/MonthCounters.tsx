@@ -3,8 +3,7 @@ import { Card } from '../../../components/Card';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { Statistic } from '../../../components/Statistic';
 import { accent, palette } from '../../../constants/theme';
-import type { Quantity } from '../../../utils/formatDuration';
-import { pluralizeNoun } from '../../../utils/formatNumber';
+import { type Quantity, toCountQuantity } from '../../../utils/quantity';
 import type { CalendarMonth } from '../../hooks/useCalendarMonth';
 
 /** A no-break space keeps the figure's height while its count loads. */
@@ -16,7 +15,7 @@ function toDayQuantity(dayCount: number | null | undefined): Quantity {
   }
   return dayCount === null
     ? { value: '—', unit: '' }
-    : { value: String(dayCount), unit: pluralizeNoun(dayCount, 'day') };
+    : toCountQuantity(dayCount, 'day');
 }
 
 export function MonthCounters({

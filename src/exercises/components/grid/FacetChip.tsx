@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing } from '../../../constants/theme';
+import { formatSelection } from '../../../utils/formatSelection';
 import { FACETS, type FacetName } from '../../models/exerciseFilters';
 
 interface FacetChipProps {
@@ -35,9 +36,7 @@ export function FacetChip({
       <Chip
         role="button"
         isSelected
-        label={
-          labels.length > 1 ? `${labels[0]} + ${labels.length - 1}` : labels[0]
-        }
+        label={formatSelection(labels[0], labels.length)}
         accessibleName={`${title}: ${labels.join(', ')}`}
         trailingIcon="close"
         onPress={onOpen}

@@ -4,10 +4,8 @@ import { AppText } from '../../../components/AppText';
 import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
 import { spacing } from '../../../constants/theme';
-import {
-  joinQuantity,
-  toRoundedDurationQuantity,
-} from '../../../utils/formatDuration';
+import { toRoundedDurationQuantity } from '../../../utils/formatDuration';
+import { joinQuantity } from '../../../utils/quantity';
 import { useDraft } from '../../hooks/draftStore';
 import { BLOCK_PHASE_LABELS, type Block } from '../../models/block';
 import { updateBlock } from '../../utils/blockEdits';

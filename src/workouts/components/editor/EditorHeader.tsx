@@ -5,6 +5,7 @@ import { FieldError } from '../../../components/fields/FieldError';
 import { TitleField } from '../../../components/fields/TitleField';
 import { accent, spacing } from '../../../constants/theme';
 import { nameSchema } from '../../../utils/textSchemas';
+import { findErrorMessage } from '../../../utils/validation';
 import { useDraft } from '../../hooks/draftStore';
 import { listExerciseIds } from '../../utils/blockIds';
 import { estimateDurationSec } from '../../utils/estimateDuration';
@@ -16,7 +17,7 @@ export function EditorHeader(): ReactElement {
   const { name, color, isGenerated, blocks } = useDraft(draft => draft.workout);
   const editWorkout = useDraft(draft => draft.editWorkout);
   const hasFailedSave = useDraft(draft => draft.failedSaveCount > 0);
-  const nameError = nameSchema.safeParse(name).error?.issues[0].message;
+  const nameError = findErrorMessage(nameSchema, name);
 
   return (
     <View>
