@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { Chip } from './Chip';
+import type { IconName } from './Icon';
 
 interface ChipGroupProps<Option extends string | number> {
   options: readonly Option[];
   getLabel: (option: Option) => string;
+  getIcon?: (option: Option) => IconName;
   selectedOptions: readonly Option[];
   role?: 'checkbox' | 'radio';
   onPress: (option: Option) => unknown;
@@ -15,6 +17,7 @@ interface ChipGroupProps<Option extends string | number> {
 export function ChipGroup<Option extends string | number>({
   options,
   getLabel,
+  getIcon,
   selectedOptions,
   role,
   onPress,
@@ -25,6 +28,7 @@ export function ChipGroup<Option extends string | number>({
         <Chip
           key={option}
           role={role}
+          icon={getIcon?.(option)}
           label={getLabel(option)}
           isSelected={selectedOptions.includes(option)}
           onPress={() => onPress(option)}

@@ -53,7 +53,7 @@ export function SummaryScreen({
               label="Notes"
               isLabelHidden
               multiline
-              scrollEnabled={false}
+
               placeholder="How did it go?"
               {...notes}
             />

@@ -5,11 +5,11 @@ import { Caption } from '../../components/Caption';
 import { IconButton } from '../../components/IconButton';
 import { colors, metricColors, spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import { useWorkoutSummary } from '../hooks/useWorkoutSummary';
+import { WorkoutThumbnail } from '../../workouts/components/WorkoutThumbnail';
+import { useWorkoutSummary } from '../../workouts/hooks/useWorkouts';
 import type { NamedSchedule } from '../models/schedule';
 import { formatRepeatRule } from '../utils/scheduleText';
 import { ReminderIcon } from './ReminderIcon';
-import { WorkoutThumbnail } from './WorkoutThumbnail';
 
 interface ScheduleRowProps {
   schedule: NamedSchedule;

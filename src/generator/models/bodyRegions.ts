@@ -23,3 +23,18 @@ export const MINOR_BODY_PARTS: readonly BodyPart[] = [
   'calves',
   'neck',
 ];
+
+/** The label of the shortcut that selects exactly `bodyParts`. */
+export function findShortcutLabel(
+  bodyParts: readonly BodyPart[],
+): string | undefined {
+  return Object.entries(BODY_PART_SHORTCUTS).find(
+    ([, shortcutParts]) =>
+      shortcutParts.length === bodyParts.length &&
+      shortcutParts.every(bodyPart => bodyParts.includes(bodyPart)),
+  )?.[0];
+}
+
+export function getBodyRegion(bodyPart: BodyPart): BodyPart[] {
+  return BODY_REGIONS.find(region => region.includes(bodyPart)) ?? [bodyPart];
+}

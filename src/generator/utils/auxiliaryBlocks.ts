@@ -1,6 +1,7 @@
 import type { BodyPart } from '../../exercises/models/categories';
 import type { Exercise } from '../../exercises/models/exercise';
 import type { BlockTemplate } from '../../workouts/models/block';
+import { getBodyRegion } from '../models/bodyRegions';
 import type { GenerationRequest } from '../models/generation';
 import {
   getExerciseCount,
@@ -9,13 +10,12 @@ import {
   PHASE_RULES,
   type AuxiliaryPhase,
 } from './auxiliaryPhases';
-import { trainsAnyBodyPart } from './exerciseTraits';
+import { getPositionIndex, trainsAnyBodyPart } from './exerciseTraits';
 import { isFinalPose } from './finalPose';
 import { getFocusBodyParts } from './matchExercises';
 import { createBlock, listLockedItems, type PlannedItem } from './plannedItems';
-import { getBodyRegion, rankBodyParts } from './rankBodyParts';
+import { rankBodyParts } from './rankBodyParts';
 import { createSeededRandom } from './seededRandom';
-import { getPositionIndex } from './templates/stretchYoga';
 
 /** A random order, with favorites early and the previous draft last. */
 function shuffleExercises(

@@ -4,11 +4,10 @@ import { sumBy } from '../../utils/collections';
 import type { Criteria } from '../models/criteria';
 import type { MatchRequest } from '../models/generation';
 import { clampValue } from './clampValue';
-import { isBodyweightOnly } from './exerciseTraits';
+import { isBodyweightOnly, isPassiveStretch } from './exerciseTraits';
 import { isFinalPose } from './finalPose';
 import { isPermitted } from './matchExercises';
 import { createTarget, estimateTargetSec } from './plannedItems';
-import { isPassiveStretch } from './templates/stretchYoga';
 
 /** The fraction of the workout's duration that each phase takes. */
 const DURATION_FRACTION = 0.1;

@@ -1,10 +1,9 @@
 import type { BodyPart } from '../../exercises/models/categories';
 import type { Exercise } from '../../exercises/models/exercise';
 import type { MovementGroup } from '../../exercises/models/movementPattern';
-import { MINOR_BODY_PARTS } from '../models/bodyRegions';
+import { findShortcutLabel, MINOR_BODY_PARTS } from '../models/bodyRegions';
 import type { Criteria } from '../models/criteria';
 import type { GenerationRequest } from '../models/generation';
-import { findShortcutLabel } from './editCriteria';
 import {
   getMovementGroup,
   isBodyweightOnly,

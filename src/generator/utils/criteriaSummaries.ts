@@ -5,8 +5,8 @@ import {
   EXERCISE_TYPE_LABELS,
 } from '../../exercises/models/categoryLabels';
 import { formatSelection } from '../../utils/formatSelection';
+import { findShortcutLabel } from '../models/bodyRegions';
 import { DEFAULT_MAX_LEVEL, type Criteria } from '../models/criteria';
-import { findShortcutLabel } from './editCriteria';
 
 export function summarizeBodyParts({ bodyParts }: Criteria): string {
   return (

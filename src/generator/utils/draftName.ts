@@ -6,9 +6,8 @@ import {
   BODY_PART_LABELS,
   EQUIPMENT_LABELS,
 } from '../../exercises/models/categoryLabels';
-import { BODY_PART_SHORTCUTS } from '../models/bodyRegions';
+import { BODY_PART_SHORTCUTS, findShortcutLabel } from '../models/bodyRegions';
 import type { Criteria } from '../models/criteria';
-import { findShortcutLabel } from './editCriteria';
 import { getFocusBodyParts } from './matchExercises';
 
 const STYLE_NOUNS: Record<GeneratorStyle, string> = {

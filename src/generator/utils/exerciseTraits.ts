@@ -1,4 +1,7 @@
-import type { BodyPart } from '../../exercises/models/categories';
+import {
+  BODY_POSITIONS,
+  type BodyPart,
+} from '../../exercises/models/categories';
 import type { Exercise } from '../../exercises/models/exercise';
 import {
   MOVEMENT_GROUP_BY_PATTERN,
@@ -89,4 +92,26 @@ export function isAccessory(exercise: Exercise): boolean {
       : isCompound);
   const group = getMovementGroup(exercise);
   return !isMainLift && group !== 'core' && group !== 'conditioning';
+}
+
+/** A stretch that takes no strength or balance to hold. */
+export function isPassiveStretch(exercise: Exercise): boolean {
+  const { type, discipline, bodyPosition, movementPattern } = exercise;
+  const isStandingPose =
+    discipline === 'yoga' &&
+    bodyPosition === 'standing' &&
+    movementPattern !== 'forwardFold';
+  const loadsShoulders =
+    discipline === 'yoga' && exercise.bodyParts.includes('shoulders');
+  return (
+    type === 'stretch' &&
+    !isStandingPose &&
+    !loadsShoulders &&
+    movementPattern !== 'backbend'
+  );
+}
+
+/** Ascends from standing to lying. */
+export function getPositionIndex(exercise: Exercise): number {
+  return BODY_POSITIONS.indexOf(exercise.bodyPosition);
 }

@@ -1,11 +1,7 @@
 import type { BodyPart } from '../../exercises/models/categories';
 import type { Exercise } from '../../exercises/models/exercise';
 import { groupItems } from '../../utils/collections';
-import { BODY_REGIONS } from '../models/bodyRegions';
-
-export function getBodyRegion(bodyPart: BodyPart): BodyPart[] {
-  return BODY_REGIONS.find(region => region.includes(bodyPart)) ?? [bodyPart];
-}
+import { getBodyRegion } from '../models/bodyRegions';
 
 /** The largest group comes first. */
 function groupByFrequency(

@@ -6,10 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { throwPhotoError } from '../../exercises/hooks/useDraftPhoto';
 import { STORED_EXERCISE_DRAFT } from '../../exercises/models/exerciseDraft';
 import { listExerciseSummaries } from '../../exercises/repositories/exerciseRepository';
-import {
-  createStoredValueQuery,
-  useStoredValueWriter,
-} from '../../hooks/useStoredValue';
+import { createStoredValueQuery } from '../../hooks/useStoredValue';
 import { useRootNavigation } from './useRootNavigation';
 
 /** Reopens the exercise form if the system ended the app behind the camera. */
@@ -43,18 +40,4 @@ export function useExerciseDraftRecovery(): void {
   useEffect(() => {
     recoverDraft().catch(showErrorToast);
   }, []);
-}
-
-/** Removes the stored draft when the user closes the form. */
-export function useStoredDraftCleanup(): void {
-  const navigation = useRootNavigation();
-  const storeDraft = useStoredValueWriter(STORED_EXERCISE_DRAFT);
-  // Not on unmount, which also happens when Android destroys the activity.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        storeDraft(null).catch(showErrorToast);
-      }),
-    [navigation, storeDraft],
-  );
 }

@@ -22,9 +22,9 @@ import {
   createEditDraft,
 } from '../../exercises/utils/createDraft';
 import { useDiscardGuard } from '../../navigation/hooks/useDiscardGuard';
-import { useStoredDraftCleanup } from '../../navigation/hooks/useExerciseDraftRecovery';
 import { createReturnAction } from '../../navigation/hooks/useExerciseRequester';
 import { useRootNavigation } from '../../navigation/hooks/useRootNavigation';
+import { useStoredDraftCleanup } from '../../navigation/hooks/useStoredDraftCleanup';
 import type { RootStackParams } from '../../navigation/routes';
 import { useSaveExercise } from '../hooks/useSaveExercise';
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { LinkRow } from '../../components/LinkRow';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { showToast } from '../../components/toast';
-import { accent, colors } from '../../constants/theme';
+import { accent } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSheet } from '../../hooks/useSheet';
 import { useStoredValue } from '../../hooks/useStoredValue';
@@ -49,12 +50,10 @@ export function SubscriptionSection(): ReactElement {
           }}
         />
         {Boolean(entitlement?.expiresAt) && (
-          <ListRow
-            role="link"
+          <LinkRow
             title="Manage subscription"
-            leading={<Icon name="credit-card-outline" />}
-            trailing={<Icon name="open-in-new" color={colors.secondaryText} />}
-            onPress={() => Linking.openURL(MANAGEMENT_URL)}
+            icon="credit-card-outline"
+            url={MANAGEMENT_URL}
           />
         )}
       </ListCard>

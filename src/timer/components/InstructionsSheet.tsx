@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { Caption } from '../../components/Caption';
+import type { ModalLifecycleProps } from '../../components/overlays/AppModal';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SheetPage } from '../../components/overlays/SheetPage';
 import { ExerciseInstructions } from '../../exercises/components/ExerciseInstructions';
 import type { Exercise } from '../../exercises/models/exercise';
 
-interface InstructionsSheetProps {
+interface InstructionsSheetProps extends ModalLifecycleProps {
   exercise: Exercise;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 export function InstructionsSheet({
   exercise,
-  isVisible,
-  onClose,
+  ...sheetProps
 }: InstructionsSheetProps): ReactElement {
   return (
-    <Sheet isVisible={isVisible} onClose={onClose}>
-      <SheetPage title={exercise.name} onClose={onClose}>
+    <Sheet {...sheetProps}>
+      <SheetPage title={exercise.name} onClose={sheetProps.onClose}>
         {exercise.instructions.length > 0 || exercise.notes ? (
           <ExerciseInstructions exercise={exercise} />
         ) : (

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../constants/theme';
+import { useSheet } from '../../hooks/useSheet';
 import { useLastResults } from '../../logs/hooks/useExerciseHistory';
 import { listExerciseIds } from '../../workouts/utils/blockIds';
 import {
@@ -20,7 +21,7 @@ export function StepDisplay({
   player,
   getExercise,
 }: PlayerProps): ReactElement {
-  const [areInstructionsOpen, setAreInstructionsOpen] = useState(false);
+  const instructionsSheet = useSheet();
   const lastResults = useLastResults(listExerciseIds(player.blocks));
   const set = getDisplayedSet(player);
   const exercise = getExercise(set.exerciseId);
@@ -39,7 +40,7 @@ export function StepDisplay({
             values={set.values}
             isUpcoming={set !== getCurrentStep(player)}
             lastSets={lastResults?.get(exercise.id)}
-            onShowInstructions={() => setAreInstructionsOpen(true)}
+            onShowInstructions={instructionsSheet.openSheet}
           />
         ) : (
           <AppText variant="section" isCentered>
@@ -49,8 +50,7 @@ export function StepDisplay({
       </ScrollView>
       <InstructionsSheet
         exercise={exercise}
-        isVisible={areInstructionsOpen}
-        onClose={() => setAreInstructionsOpen(false)}
+        {...instructionsSheet.sheetProps}
       />
     </>
   );

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
 import type { PagedResult } from '../../hooks/usePagedDatabaseQuery';
 import type { WorkoutSummary } from '../models/workout';
 import { formatWorkoutTotals } from '../utils/formatWorkoutTotals';
+import { WorkoutThumbnail } from './WorkoutThumbnail';
 
 interface WorkoutRowsProps {
   workouts: PagedResult<WorkoutSummary>;
@@ -27,9 +27,7 @@ export function WorkoutRows({
             key={workout.id}
             title={workout.name}
             subtitle={formatWorkoutTotals(workout)}
-            leading={
-              <ExerciseThumbnail exercise={workout.previewExercises[0]} />
-            }
+            leading={<WorkoutThumbnail workout={workout} />}
             onPress={onPress && (() => onPress(workout))}
           />
         ))}

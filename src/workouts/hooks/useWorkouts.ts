@@ -31,3 +31,10 @@ export function useWorkout(workoutId: string): Workout | null | undefined {
     read: database => findWorkout(database, workoutId),
   });
 }
+
+/** Returns undefined while loading, and if the workout does not exist. */
+export function useWorkoutSummary(
+  workoutId: string,
+): WorkoutSummary | undefined {
+  return useWorkoutSummaries({ workoutId }).items?.[0];
+}

@@ -17,18 +17,18 @@ export interface WorkoutFilter {
   searchText?: string;
   /** The workout must contain this exercise. */
   exerciseId?: string;
-  workoutIds?: string[];
+  workoutId?: string;
 }
 
 function buildCondition(
   database: Queryable,
-  { searchText = '', exerciseId, workoutIds }: WorkoutFilter,
+  { searchText = '', exerciseId, workoutId }: WorkoutFilter,
 ): SQL | undefined {
   const conditions = normalizeText(searchText)
     .split(' ')
     .map(word => sql`instr(${workouts.normalizedName}, ${word}) > 0`);
-  if (workoutIds) {
-    conditions.push(inArray(workouts.id, workoutIds));
+  if (workoutId) {
+    conditions.push(eq(workouts.id, workoutId));
   }
   if (exerciseId) {
     const containingWorkoutIds = database

@@ -4,10 +4,10 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useSheet } from '../../../hooks/useSheet';
 import { WorkoutPickerSheet } from '../../../workouts/components/WorkoutPickerSheet';
+import { WorkoutThumbnail } from '../../../workouts/components/WorkoutThumbnail';
+import { useWorkoutSummary } from '../../../workouts/hooks/useWorkouts';
 import { formatWorkoutTotals } from '../../../workouts/utils/formatWorkoutTotals';
 import type { ScheduleForm } from '../../hooks/useScheduleForm';
-import { useWorkoutSummary } from '../../hooks/useWorkoutSummary';
-import { WorkoutThumbnail } from '../WorkoutThumbnail';
 
 interface WorkoutFieldProps {
   form: ScheduleForm;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Caption } from '../../../components/Caption';
-import { Chip } from '../../../components/Chip';
-import { spacing } from '../../../constants/theme';
+import { ChipGroup } from '../../../components/ChipGroup';
 import type { ExerciseFormState } from '../../hooks/useExerciseForm';
 import { EXERCISE_TYPES } from '../../models/categories';
 import { EXERCISE_TYPE_LABELS } from '../../models/categoryLabels';
@@ -17,22 +16,14 @@ export function TypeField({
   return (
     <View role="radiogroup" aria-label="Type">
       <Caption variant="captionStrong">Type</Caption>
-      <View style={styles.chips}>
-        {EXERCISE_TYPES.map(type => (
-          <Chip
-            key={type}
-            role="radio"
-            icon={EXERCISE_TYPE_APPEARANCE[type].icon}
-            label={EXERCISE_TYPE_LABELS[type]}
-            isSelected={type === draft.type}
-            onPress={() => updateDraft(changeType(draft, type))}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        role="radio"
+        options={EXERCISE_TYPES}
+        getLabel={type => EXERCISE_TYPE_LABELS[type]}
+        getIcon={type => EXERCISE_TYPE_APPEARANCE[type].icon}
+        selectedOptions={[draft.type]}
+        onPress={type => updateDraft(changeType(draft, type))}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

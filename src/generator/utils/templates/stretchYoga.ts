@@ -1,37 +1,19 @@
-import { BODY_POSITIONS } from '../../../exercises/models/categories';
 import type { Exercise } from '../../../exercises/models/exercise';
 import type { SetValues } from '../../../exercises/models/metrics';
 import type { Criteria } from '../../models/criteria';
 import type { StyleTemplate } from '../../models/styleTemplate';
 import { clampValue } from '../clampValue';
-import { isBodyweightOnly, trainsAnyBodyPart } from '../exerciseTraits';
+import {
+  getPositionIndex,
+  isBodyweightOnly,
+  isPassiveStretch,
+  trainsAnyBodyPart,
+} from '../exerciseTraits';
 import { PENALTIES } from '../penalties';
 
 /** On each side, for a per-side exercise. */
 const MIN_HOLD_SEC = 30;
 const MAX_HOLD_SEC = 90;
-
-/** A stretch that takes no strength or balance to hold. */
-export function isPassiveStretch(exercise: Exercise): boolean {
-  const { type, discipline, bodyPosition, movementPattern } = exercise;
-  const isStandingPose =
-    discipline === 'yoga' &&
-    bodyPosition === 'standing' &&
-    movementPattern !== 'forwardFold';
-  const loadsShoulders =
-    discipline === 'yoga' && exercise.bodyParts.includes('shoulders');
-  return (
-    type === 'stretch' &&
-    !isStandingPose &&
-    !loadsShoulders &&
-    movementPattern !== 'backbend'
-  );
-}
-
-/** Ascends from standing to lying. */
-export function getPositionIndex(exercise: Exercise): number {
-  return BODY_POSITIONS.indexOf(exercise.bodyPosition);
-}
 
 function createValues(exercise: Exercise, workSec: number): Partial<SetValues> {
   const sideCount = exercise.isPerSide ? 2 : 1;

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { SheetPage } from '../../../components/overlays/SheetPage';
 import { Touchable } from '../../../components/Touchable';
 import { palette, sizes, spacing } from '../../../constants/theme';
+import { useSheet } from '../../../hooks/useSheet';
 import { COLOR_TAGS, type ColorTag } from '../../models/workout';
 
 interface ColorTagPickerProps {
@@ -17,13 +18,12 @@ export function ColorTagPicker({
   selectedTag,
   onSelect,
 }: ColorTagPickerProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = (): void => setIsOpen(false);
+  const { sheetProps, openSheet } = useSheet();
   return (
     <View>
       <Touchable
         aria-label={`Colour tag: ${selectedTag}`}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
         style={styles.touchTarget}
       >
         <Icon
@@ -32,8 +32,8 @@ export function ColorTagPicker({
           color={palette[selectedTag].color}
         />
       </Touchable>
-      <Sheet isVisible={isOpen} onClose={closeSheet}>
-        <SheetPage title="Colour tag" onClose={closeSheet}>
+      <Sheet {...sheetProps}>
+        <SheetPage title="Colour tag" onClose={sheetProps.onClose}>
           <View role="radiogroup" style={styles.swatches}>
             {COLOR_TAGS.map(colorTag => (
               <Touchable
@@ -43,7 +43,7 @@ export function ColorTagPicker({
                 aria-checked={colorTag === selectedTag}
                 onPress={() => {
                   onSelect(colorTag);
-                  closeSheet();
+                  sheetProps.onClose();
                 }}
               >
                 <Icon

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { colors, radii, sizes } from '../../constants/theme';
 import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
-import type { WorkoutSummary } from '../../workouts/models/workout';
+import type { WorkoutSummary } from '../models/workout';
 
 /** The workout's first exercise, or a placeholder of the same size. */
 export function WorkoutThumbnail({
