@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { getUserMessage, UserFacingError } from '../utils/UserFacingError';
+import { getUserMessage, logUnexpectedError } from '../utils/UserFacingError';
 
 const NOTICE_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
@@ -21,9 +21,7 @@ export function showToast(message: string, action?: ToastAction): void {
 }
 
 export function showErrorToast(error: unknown): void {
-  if (!(error instanceof UserFacingError)) {
-    console.error(error);
-  }
+  logUnexpectedError(error);
   const message = getUserMessage(error);
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({

@@ -53,7 +53,6 @@ export function SummaryScreen({
               label="Notes"
               isLabelHidden
               multiline
-
               placeholder="How did it go?"
               {...notes}
             />

@@ -7,6 +7,12 @@ export function getUserMessage(error: unknown): string {
     : 'Something went wrong. Please try again.';
 }
 
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof UserFacingError)) {
+    console.error(error);
+  }
+}
+
 /** Rethrows a storage failure with a message for the user. */
 export function throwSaveError(cause: unknown): never {
   if (cause instanceof UserFacingError) {

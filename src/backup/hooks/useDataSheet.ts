@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { showToast } from '../../components/toast';
 import { useSheet, type SheetController } from '../../hooks/useSheet';
-import { getUserMessage, UserFacingError } from '../../utils/UserFacingError';
+import {
+  getUserMessage,
+  logUnexpectedError,
+} from '../../utils/UserFacingError';
 import type { DataPage, FailureContent } from '../models/dataPage';
 import type { ProgressReporter } from '../utils/progress';
 
@@ -77,9 +80,7 @@ export function useDataSheet(): DataSheetController {
         await reportProgress(0);
         await runOperation(reportProgress);
       } catch (error) {
-        if (!(error instanceof UserFacingError)) {
-          console.error(error);
-        }
+        logUnexpectedError(error);
         showPage({
           name: 'failure',
           message: getUserMessage(error),

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -34,7 +34,6 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Marks the field when its message is shown elsewhere. */
   isInvalid?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({

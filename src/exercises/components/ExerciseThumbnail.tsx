@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '../../constants/theme';
+import { ThumbnailFrame } from '../../components/ThumbnailFrame';
 import type { ExerciseSummary } from '../models/exercise';
 import { ExercisePicture } from './ExercisePicture';
 
@@ -11,19 +10,11 @@ interface ExerciseThumbnailProps {
 
 export function ExerciseThumbnail({
   exercise,
-  size = sizes.thumbnail,
+  size,
 }: ExerciseThumbnailProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+    <ThumbnailFrame size={size}>
       <ExercisePicture exercise={exercise} />
-    </View>
+    </ThumbnailFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    overflow: 'hidden',
-    borderRadius: radii.field,
-    backgroundColor: colors.separator,
-  },
-});

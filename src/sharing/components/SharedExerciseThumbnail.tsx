@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes } from '../../constants/theme';
+import { ThumbnailFrame } from '../../components/ThumbnailFrame';
 import { useServices } from '../../contexts/ServicesContext';
 import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
 import type { ExerciseImport } from '../models/importPlan';
@@ -21,21 +21,15 @@ export function SharedExerciseThumbnail({
     );
   }
   return (
-    <Image
-      aria-hidden
-      source={shareApi.resolveUrl(sharedExercise.photoUrl)}
-      recyclingKey={sharedExercise.id}
-      cachePolicy="memory"
-      style={styles.photo}
-    />
+    <ThumbnailFrame>
+      <Image
+        source={shareApi.resolveUrl(sharedExercise.photoUrl)}
+        recyclingKey={sharedExercise.id}
+        cachePolicy="memory"
+        style={styles.photo}
+      />
+    </ThumbnailFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  photo: {
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    borderRadius: radii.field,
-    backgroundColor: colors.separator,
-  },
-});
+const styles = StyleSheet.create({ photo: { flex: 1 } });

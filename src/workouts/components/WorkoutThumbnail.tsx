@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { colors, radii, sizes } from '../../constants/theme';
+import { ThumbnailFrame } from '../../components/ThumbnailFrame';
+import { colors } from '../../constants/theme';
 import { ExerciseThumbnail } from '../../exercises/components/ExerciseThumbnail';
 import type { WorkoutSummary } from '../models/workout';
 
@@ -15,19 +16,12 @@ export function WorkoutThumbnail({
     return <ExerciseThumbnail exercise={workout.previewExercises[0]} />;
   }
   return (
-    <View style={styles.placeholder}>
+    <ThumbnailFrame style={styles.placeholder}>
       <Icon name="lightning-bolt" color={colors.secondaryText} />
-    </View>
+    </ThumbnailFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  placeholder: {
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-    backgroundColor: colors.separator,
-  },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
 });
