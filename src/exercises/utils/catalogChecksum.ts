@@ -3,4 +3,4 @@
  * seeds the built-in exercises only when its stored checksum differs.
  */
 export const CATALOG_CHECKSUM =
-  'd8f7ce6c9b91dae03fbd252425af245ece44a0c2173475915302e2f6c933bc79';
+  '637c0e8a408d32b5b60038f5f11b4bebf33af6166434587a69367c298fe0dcb7';
