@@ -27,7 +27,7 @@ function buildCondition(
   const conditions = normalizeText(searchText)
     .split(' ')
     .map(word => sql`instr(${workouts.normalizedName}, ${word}) > 0`);
-  if (workoutId) {
+  if (workoutId !== undefined) {
     conditions.push(eq(workouts.id, workoutId));
   }
   if (exerciseId) {
