@@ -75,6 +75,15 @@ describe('a stored schedule’s reminder', () => {
     );
   });
 
+  test('leaves the player on screen when tapped during a session', async () => {
+    await pressButton('Start Leg day');
+
+    services.notifications.tapNotification(reminder.id);
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
   test('opens the workout when its tap launches the app', async () => {
     screen.unmount();
 
