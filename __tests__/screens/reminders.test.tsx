@@ -84,6 +84,19 @@ describe('a stored schedule’s reminder', () => {
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
+  test('closes the picker of the workout’s open editor when tapped', async () => {
+    await pressButton('Leg day');
+    await pressButton('Add exercise');
+
+    services.notifications.tapNotification(reminder.id);
+    await flushUpdates();
+    await pressButton('Save');
+
+    expect(
+      screen.getByRole('button', { name: 'Start Leg day' }),
+    ).toBeOnTheScreen();
+  });
+
   test('opens the workout when its tap launches the app', async () => {
     screen.unmount();
 

@@ -36,10 +36,12 @@ export function useWorkoutEditorNavigation(): WorkoutEditorNavigation {
       exercises.length > 0
         ? addExercises(workout.blocks, exercises, random.createId)
         : workout.blocks;
-    navigation.navigate('WorkoutEditor', {
+    const params = {
       workout: { ...workout, blocks },
       hasUnsavedChanges: isDraft || exercises.length > 0,
-    });
+    };
+    // Without `pop`, an open editor of `workout` would move above its own picker.
+    navigation.navigate('WorkoutEditor', params, { pop: true });
   }
 
   return {
