@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { enterText, openTab, pressButton } from '../support/appDriver';
 import { buildSingle } from '../support/builders';
 import { getSavedWorkout } from '../support/editorDriver';
@@ -80,6 +81,16 @@ test('asks before closing with notes that are too long to save', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('Android Back opens Logs, as Close does', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await completeWorkout();
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(await screen.findByRole('tab', { name: 'Logs' })).toBeSelected();
 });
 
 test('offers no target update when nothing was changed', async () => {

@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
 import { Button } from '../components/Button';
 import { TextField } from '../components/fields/TextField';
 import { LoadingState } from '../components/LoadingState';
@@ -27,12 +29,26 @@ export function SummaryScreen({
     navigation.navigate('ExerciseChart', chart);
   }
 
-  function openLogs(): void {
+  const openLogs = useCallback(() => {
     navigation.popTo('Tabs', {
       screen: 'LogsTab',
       params: { screen: 'Logs', params: { tab: 'sessions' } },
     });
-  }
+  }, [navigation]);
+
+  // Android Back must not reveal the editor, whose copy predates Update targets.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          openLogs();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [openLogs]),
+  );
 
   return (
     <Screen
