@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import payload from '../fixtures/sharePayloadV1.json';
 import {
   enterText,
@@ -45,6 +45,18 @@ describe('signing in', () => {
     await completeSignIn(' Ada@Example.com ');
 
     expect(await screen.findByText(EMAIL)).toBeOnTheScreen();
+  });
+
+  test('requests one code on a double tap', async () => {
+    const requestCode = jest.spyOn(services.shareApi, 'requestSignInCode');
+    await enterText('Email address', EMAIL);
+    const button = screen.getByRole('button', { name: 'Email me a code' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect(requestCode).toHaveBeenCalledTimes(1);
   });
 
   test('lasts across a restart', async () => {

@@ -6,6 +6,7 @@ import { TextField } from '../../components/fields/TextField';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { useServices } from '../../contexts/ServicesContext';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { getUserMessage } from '../../utils/UserFacingError';
 import { parseEmail } from '../utils/codeInput';
 import { FormIntro } from './FormIntro';
@@ -24,7 +25,7 @@ export function EmailForm({
 }: EmailFormProps): ReactElement {
   const { shareApi } = useServices();
   const [input, setInput] = useState(initialEmail);
-  const { mutate, isPending, error, variables } = useMutation({
+  const { mutateAsync, isPending, error, variables } = useMutation({
     mutationFn: async (submittedInput: string) => {
       const email = parseEmail(submittedInput);
       await shareApi.requestSignInCode(email);
@@ -32,11 +33,10 @@ export function EmailForm({
     },
   });
 
-  function submitEmail(): void {
-    if (!isPending) {
-      mutate(input);
-    }
-  }
+  // The field shows `error`, so a failure needs no toast.
+  const submitEmail = useGuardedAction(() =>
+    mutateAsync(input).catch(() => undefined),
+  );
 
   return (
     <Screen
