@@ -13,6 +13,7 @@ import {
   launchScheduleEditor,
   launchWithSchedules,
 } from '../support/calendarDriver';
+import { advanceTime, pressStepButton } from '../support/playerDriver';
 
 const DAILY_SCHEDULES = [{ repeat: 'daily' }];
 const PERMISSION_MESSAGE = /^Reminders are off because/;
@@ -95,6 +96,20 @@ describe('a stored schedule’s reminder', () => {
     expect(
       screen.getByRole('button', { name: 'Start Leg day' }),
     ).toBeOnTheScreen();
+  });
+
+  test('returns to the form that it interrupted once the summary closes', async () => {
+    await pressButton('New workout');
+    await enterText('Workout name', 'Arms');
+    services.notifications.tapNotification(reminder.id);
+    await flushUpdates();
+    await pressButton('Start');
+    await advanceTime(services, 5);
+    await pressStepButton('Done');
+
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Workout name')).toHaveDisplayValue('Arms');
   });
 
   test('opens the workout when its tap launches the app', async () => {

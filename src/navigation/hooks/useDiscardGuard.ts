@@ -1,4 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
+import {
+  StackActions,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useRootNavigation } from './useRootNavigation';
@@ -20,12 +24,16 @@ export function useDiscardGuard(
   onDiscard?: () => void,
 ): () => void {
   const navigation = useRootNavigation();
+  const route = useRoute();
   const { confirmAction } = useDialogs();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isDisabledRef.current) {
       navigation.dispatch(data.action);
+    } else if (!navigation.isFocused()) {
+      // An action that closes several screens stops at this one.
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
     } else if (await confirmAction(DISCARD_CONFIRMATION)) {
       onDiscard?.();
       navigation.dispatch(data.action);
