@@ -54,7 +54,8 @@ export function useWorkoutActions(): WorkoutActions {
     async confirmWorkoutDeletion({ id, name }) {
       const isConfirmed = await confirmAction({
         title: `Delete “${name}”?`,
-        message: 'Its schedules are deleted too. Its sessions stay in Logs.',
+        message:
+          'Its schedules are deleted too. Its sessions stay in Logs. If you shared it, its code works until you revoke it in Settings.',
         confirmLabel: 'Delete',
         isDestructive: true,
       });
