@@ -1,21 +1,11 @@
-import type {
-  Equipment,
-  GeneratorStyle,
-} from '../../src/exercises/models/categories';
 import type { Exercise } from '../../src/exercises/models/exercise';
 import { FIELD_BY_METRIC, METRICS } from '../../src/exercises/models/metrics';
 import { loadBuiltInExercises } from '../../src/exercises/utils/builtInExercises';
 import { normalizeText } from '../../src/utils/normalizeText';
+import { getBuiltIn } from '../support/builders';
+import { findSlugs } from './findSlugs';
 
 const exercises = loadBuiltInExercises();
-
-function findSlugs(predicate: (exercise: Exercise) => boolean) {
-  return exercises.filter(predicate).map(({ slug }) => slug);
-}
-
-function findExercise(slug: string) {
-  return exercises.find(exercise => exercise.slug === slug);
-}
 
 function findDuplicates<Value>(values: Value[]) {
   return values.filter((value, index) => values.indexOf(value) !== index);
@@ -127,7 +117,7 @@ describe('categories', () => {
   });
 
   it('requires a bar for a pull-up', () => {
-    expect(findExercise('pull-up')?.equipment).toEqual(['pull-up-bar']);
+    expect(getBuiltIn('pull-up').equipment).toEqual(['pull-up-bar']);
   });
 
   it('marks only the counterweighted machines as assisted', () => {
@@ -154,7 +144,7 @@ describe('categories', () => {
     'wheel-pose',
     'crow-pose',
   ])('rates %s as advanced', slug => {
-    expect(findExercise(slug)?.difficultyLevel).toBe('advanced');
+    expect(getBuiltIn(slug).difficultyLevel).toBe('advanced');
   });
 });
 
@@ -165,7 +155,7 @@ describe('targets', () => {
     ['plank', ['time']],
     ['running', ['distance', 'time']],
   ])('tracks %s by %j', (slug, expectedMetrics) => {
-    expect(findExercise(slug)?.targetMetrics).toEqual(expectedMetrics);
+    expect(getBuiltIn(slug).targetMetrics).toEqual(expectedMetrics);
   });
 
   it('lists targetMetrics in display order', () => {
@@ -201,7 +191,7 @@ describe('targets', () => {
   });
 
   it('gives a run a distance and no countdown', () => {
-    expect(findExercise('running')?.defaultTarget).toMatchObject({
+    expect(getBuiltIn('running').defaultTarget).toMatchObject({
       distance: 5,
       timeSec: null,
     });
@@ -212,77 +202,6 @@ describe('targets', () => {
       findSlugs(
         ({ type, isPerSide, defaultTarget }) =>
           type === 'stretch' && isPerSide && (defaultTarget.timeSec ?? 0) < 60,
-      ),
-    ).toEqual([]);
-  });
-});
-
-describe('generator styles', () => {
-  describe.each<Equipment>(['dumbbell', 'kettlebell', 'bodyweight'])(
-    'with %s only, below the advanced level',
-    availableEquipment => {
-      it.each<GeneratorStyle>([
-        'hiit',
-        'tabata',
-        'weightTraining',
-        'circuitTraining',
-        'crossFit',
-      ])('has at least 8 exercises for %s', style => {
-        const slugs = findSlugs(
-          ({ equipment, difficultyLevel, generatorStyles }) =>
-            equipment.every(item => item === availableEquipment) &&
-            difficultyLevel !== 'advanced' &&
-            generatorStyles.includes(style),
-        );
-
-        expect(slugs.length).toBeGreaterThanOrEqual(8);
-      });
-    },
-  );
-
-  it.each(['swimming', 'hiking', 'cycling', 'ankle-pumps'])(
-    'assigns no style to %s',
-    slug => {
-      expect(findExercise(slug)?.generatorStyles).toEqual([]);
-    },
-  );
-
-  it.each<Equipment>(['barbell', 'machine', 'cable'])(
-    'keeps %s exercises out of Tabata',
-    item => {
-      expect(
-        findSlugs(
-          ({ equipment, generatorStyles }) =>
-            equipment.includes(item) && generatorStyles.includes('tabata'),
-        ),
-      ).toEqual([]);
-    },
-  );
-
-  it('keeps physio drills out of CrossFit', () => {
-    expect(
-      findSlugs(
-        ({ discipline, generatorStyles }) =>
-          discipline === 'physio' && generatorStyles.includes('crossFit'),
-      ),
-    ).toEqual([]);
-  });
-
-  it('keeps Olympic lifts out of Weight Training', () => {
-    expect(
-      findSlugs(
-        ({ movementPattern, generatorStyles }) =>
-          movementPattern === 'olympicLift' &&
-          generatorStyles.includes('weightTraining'),
-      ),
-    ).toEqual([]);
-  });
-
-  it('assigns each stretch to Stretch & Yoga alone', () => {
-    expect(
-      findSlugs(
-        ({ type, generatorStyles }) =>
-          type === 'stretch' && generatorStyles.join() !== 'stretchYoga',
       ),
     ).toEqual([]);
   });

@@ -68,7 +68,7 @@ describe('warm-up and cool-down', () => {
     );
   });
 
-  test('a yoga warm-up has only mobility drills', () => {
+  test('a Stretch & Yoga warm-up has only mobility drills', () => {
     expectEveryDraft(
       generateDrafts({ style: 'stretchYoga', includesWarmUp: true }),
       ({ warmUp }) => warmUp.every(exercise => exercise.type === 'mobility'),

@@ -84,7 +84,7 @@ describe('the order of adjustments', () => {
     });
   });
 
-  test('adds no sets while matches remain', () => {
+  test('prefers a second exercise to more than 8 sets', () => {
     expect(describeTabata(5)).toEqual({
       exerciseCount: 2,
       setCount: 5,

@@ -54,6 +54,8 @@ export const filterByBodyParts = (exercises, bodyParts) =>
   );
 
 export function expectEveryDraft(drafts, isValid) {
+  // An empty draft would satisfy most predicates.
+  expect(drafts.map(draft => draft.status)).not.toContain('notEnoughExercises');
   expect(
     drafts.filter(draft => !isValid(draft)).map(draft => draft.slugs),
   ).toEqual([]);

@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  setDatabaseReadOnly,
 } from '../support/appDriver';
 import {
   buildCustomExercise,
@@ -128,8 +129,7 @@ describe('a new exercise', () => {
   });
 
   test('keeps its text after a failed save', async () => {
-    const connection = await services.openSqlConnection();
-    await connection.executeScript('PRAGMA query_only = ON');
+    await setDatabaseReadOnly(services, true);
 
     await pressButton('Save');
 
@@ -137,7 +137,7 @@ describe('a new exercise', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sled push');
   });
 
-  test('is not dropped without a question', async () => {
+  test('is discarded only after a confirmation', async () => {
     await pressButton('Back');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();

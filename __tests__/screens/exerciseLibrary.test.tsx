@@ -150,7 +150,7 @@ describe('sorting by body part', () => {
     expect(screen.getByRole('heading', { name: 'Chest' })).toBeVisible();
   });
 
-  test('gives way to the ranking of a search', async () => {
+  test('is replaced by the ranking of a search', async () => {
     await searchLibrary('bench');
 
     await pressButton('Sort');

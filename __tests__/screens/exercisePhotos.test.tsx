@@ -76,16 +76,22 @@ describe('a new exercise', () => {
     expect(await readPhotos()).toEqual({ photos: [], fileCount: 0 });
   });
 
-  test('is saved without a photo if the camera is denied, and says why', async () => {
-    services.photoPicker.store.setState({ isCameraAllowed: false });
-    await pressButton('Take photo with camera');
+  describe('with the camera denied', () => {
+    beforeEach(async () => {
+      services.photoPicker.store.setState({ isCameraAllowed: false });
+      await pressButton('Take photo with camera');
+      await pressButton('Save');
+    });
 
-    await pressButton('Save');
+    test('is saved without a photo', async () => {
+      expect(await readPhotos()).toEqual({ photos: [null], fileCount: 0 });
+    });
 
-    expect(await readPhotos()).toEqual({ photos: [null], fileCount: 0 });
-    expect(
-      screen.getByText('Saved without a photo because camera access is off'),
-    ).toBeOnTheScreen();
+    test('says why it has no photo', () => {
+      expect(
+        screen.getByText('Saved without a photo because camera access is off'),
+      ).toBeOnTheScreen();
+    });
   });
 
   test('reports a photo that cannot be read', async () => {

@@ -3,20 +3,17 @@ import { listExercisePreferences } from '../../src/exercises/repositories/exerci
 import {
   launchGeneratedDraft,
   listDraftExercises,
+  THREE_MATCHES,
 } from '../support/generatorDriver';
 import {
   enterText,
   flushUpdates,
   getDatabase,
   pressButton,
-  relaunchApp,
 } from '../support/appDriver';
 import { BUILT_IN_EXERCISES, getBuiltIn } from '../support/builders';
 import { getSavedWorkout } from '../support/editorDriver';
 import { logSession } from '../support/logBuilders';
-
-/** Matches only Jump rope, Double-under and Box jump. */
-const THREE_MATCHES = { equipment: ['jump-rope', 'box'] };
 
 async function excludeExercise(name) {
   await pressButton(new RegExp(`^${name}`));
@@ -220,33 +217,3 @@ test.each([
     ).toHaveLength(expectedCount);
   },
 );
-
-describe('after the subscription has lapsed', () => {
-  test.each(['Regenerate', 'Swap Box jump'])(
-    '%s shows the paywall',
-    async buttonName => {
-      const { billing } = await launchGeneratedDraft({
-        criteria: THREE_MATCHES,
-      });
-      billing.setSubscription('lapsed');
-
-      await pressButton(buttonName);
-
-      expect(
-        screen.getByRole('button', { name: 'Subscribe' }),
-      ).toBeOnTheScreen();
-    },
-  );
-
-  test('a saved workout still opens', async () => {
-    const services = await launchGeneratedDraft();
-    const names = listDraftExercises();
-    await pressButton('Save');
-    services.billing.setSubscription('lapsed');
-
-    await relaunchApp(services);
-    await pressButton(/^Full-body HIIT/);
-
-    expect(listDraftExercises()).toEqual(names);
-  });
-});

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { AppText } from '../../src/components/AppText';
-import { flushUpdates, pressButton } from '../support/appDriver';
+import {
+  flushUpdates,
+  pressButton,
+  setDatabaseReadOnly,
+} from '../support/appDriver';
 import { buildSingle, getBuiltIn } from '../support/builders';
 import {
   advanceTime,
@@ -12,7 +16,6 @@ import {
   listStoredSessions,
   listStoredSets,
   pressStepButton,
-  setDatabaseReadOnly,
 } from '../support/playerDriver';
 import { PLANK, SUPERSET, TWO_SQUATS } from '../support/playerFixtures';
 

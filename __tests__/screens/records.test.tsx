@@ -58,10 +58,15 @@ describe('the PR tab', () => {
 });
 
 describe('the chart', () => {
-  test('opens from a flagged record, with a text summary of three months', async () => {
+  test('opens from a flagged record', async () => {
     await launchLogs(HISTORY);
     await pressButton(/Tue 1 Dec/);
     await pressButton(/Was 60 kg/);
+    expect(getChart()).toHaveAccessibleName(/^Best weight chart/);
+  });
+
+  test('has a text summary of the last three months', async () => {
+    await openChart();
     expect(getChart()).toHaveAccessibleName(
       'Best weight chart, 2 points, rising from 60 kg on 2 Nov 2026 to 65 kg on 1 Dec 2026. Best: 65 kg on 1 Dec 2026. 2 personal records.',
     );

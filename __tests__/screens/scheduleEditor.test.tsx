@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, pressControl } from '../support/appDriver';
+import {
+  enterText,
+  pickFromWheels,
+  pressButton,
+  pressControl,
+} from '../support/appDriver';
 import {
   getPendingNotifications,
   getSavedSchedules,
   launchCalendar,
   launchScheduleEditor,
 } from '../support/calendarDriver';
-import { pickFromWheels } from '../support/logsDriver';
 import { FRIDAY, MONDAY } from '../support/scheduleBuilders';
 import { createTestServices } from '../support/testServices';
 

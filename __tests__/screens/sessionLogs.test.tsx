@@ -4,10 +4,11 @@ import {
   enterText,
   launchApp,
   openTab,
+  pickFromWheels,
   pressButton,
 } from '../support/appDriver';
 import { buildSingle, buildWorkout } from '../support/builders';
-import { launchLogs, pickFromWheels } from '../support/logsDriver';
+import { launchLogs } from '../support/logsDriver';
 
 const HISTORY = { '2026-12-31T18:00': 60, '2027-01-04T18:00': 65 };
 const FIRST_WEIGHT = 'Barbell bench press, Set 1 weight';

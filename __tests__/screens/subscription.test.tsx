@@ -1,14 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { unavailableBilling } from '../../src/services/billing';
-import { launchGenerateSheet } from '../support/generatorDriver';
+import {
+  launchGeneratedDraft,
+  launchGenerateSheet,
+  listDraftExercises,
+  THREE_MATCHES,
+} from '../support/generatorDriver';
 import {
   launchApp,
-  openTab,
   pressButton,
   pressControl,
   relaunchApp,
 } from '../support/appDriver';
+import { openSettings } from '../support/settingsDriver';
 import { createTestServices } from '../support/testServices';
 
 async function launchPaywall(options = {}) {
@@ -140,13 +145,41 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+describe('after the subscription has lapsed', () => {
+  test.each(['Regenerate', 'Swap Box jump'])(
+    '%s shows the paywall',
+    async buttonName => {
+      const { billing } = await launchGeneratedDraft({
+        criteria: THREE_MATCHES,
+      });
+      billing.setSubscription('lapsed');
+
+      await pressButton(buttonName);
+
+      expect(
+        screen.getByRole('button', { name: 'Subscribe' }),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  test('a saved workout still opens', async () => {
+    const services = await launchGeneratedDraft();
+    const names = listDraftExercises();
+    await pressButton('Save');
+    services.billing.setSubscription('lapsed');
+
+    await relaunchApp(services);
+    await pressButton(/^Full-body HIIT/);
+
+    expect(listDraftExercises()).toEqual(names);
+  });
+});
+
 describe('Settings', () => {
   async function launchSettings(subscription) {
     const services = createTestServices();
     services.billing.setSubscription(subscription);
-    await launchApp({ services });
-    await openTab('Settings');
-    return services;
+    return openSettings(services);
   }
 
   test('shows the status that was checked on launch', async () => {

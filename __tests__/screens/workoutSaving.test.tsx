@@ -5,6 +5,7 @@ import {
   launchApp,
   pressButton,
   relaunchApp,
+  setDatabaseReadOnly,
 } from '../support/appDriver';
 import { buildBlock, buildItem, buildSingle } from '../support/builders';
 import { getSavedWorkout, launchEditor } from '../support/editorDriver';
@@ -95,8 +96,7 @@ describe('invalid text', () => {
 describe('a failed save', () => {
   beforeEach(async () => {
     const services = await renameWorkout('Arms');
-    const connection = await services.openSqlConnection();
-    await connection.executeScript('PRAGMA query_only = ON');
+    await setDatabaseReadOnly(services, true);
     await pressButton('Save');
   });
 

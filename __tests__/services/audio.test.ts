@@ -87,10 +87,15 @@ describe('a beep', () => {
 });
 
 describe('the background loop', () => {
-  test('repeats, and reports its status at the tick interval', () => {
+  test('repeats', () => {
     createLoop();
 
     expect(player.loop).toBe(true);
+  });
+
+  test('reports its status at the tick interval', () => {
+    createLoop();
+
     expect(createAudioPlayer.mock.lastCall[1].updateInterval).toBe(250);
   });
 

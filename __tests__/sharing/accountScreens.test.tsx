@@ -3,11 +3,11 @@ import payload from '../fixtures/sharePayloadV1.json';
 import {
   enterText,
   flushUpdates,
-  launchApp,
   openTab,
   pressButton,
   relaunchApp,
 } from '../support/appDriver';
+import { openSettings } from '../support/settingsDriver';
 import { createTestServices } from '../support/testServices';
 import {
   completeSignIn,
@@ -22,22 +22,17 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-async function openSettings() {
-  await launchApp({ services });
-  await openTab('Settings');
-}
-
 test('deletes a token that outlived an uninstall', async () => {
   await services.tokenStorage.writeToken('old token');
 
-  await openSettings();
+  await openSettings(services);
 
   expect(await services.tokenStorage.readToken()).toBeNull();
 });
 
 describe('signing in', () => {
   beforeEach(async () => {
-    await openSettings();
+    await openSettings(services);
     await pressButton(/^Sign in/);
   });
 
@@ -120,7 +115,7 @@ describe('signed in, with a code from another device', () => {
   beforeEach(async () => {
     token = await storeAccount(services);
     await publishFromSender(services, payload, EMAIL);
-    await openSettings();
+    await openSettings(services);
   });
 
   test('Sign out invalidates the token on the server', async () => {
@@ -139,13 +134,19 @@ describe('signed in, with a code from another device', () => {
     expect(await services.tokenStorage.readToken()).toBeNull();
   });
 
-  test('Delete account removes the code and signs out', async () => {
+  test('Delete account removes the code', async () => {
     await pressButton('Delete account');
     await pressButton('Delete');
 
     await expect(services.shareApi.fetchPayload('K7P2Q2')).rejects.toThrow(
       'Code not found',
     );
+  });
+
+  test('Delete account signs out', async () => {
+    await pressButton('Delete account');
+    await pressButton('Delete');
+
     expect(screen.getByRole('button', { name: /^Sign in/ })).toBeOnTheScreen();
   });
 

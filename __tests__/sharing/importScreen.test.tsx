@@ -1,9 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import {
-  listExercises,
-  saveExercise,
-} from '../../src/exercises/repositories/exerciseRepository';
+import { saveExercise } from '../../src/exercises/repositories/exerciseRepository';
 import { formatShareMessage } from '../../src/sharing/utils/shareMessage';
 import { listWorkouts } from '../../src/workouts/repositories/workoutRepository';
 import {
@@ -14,6 +11,7 @@ import {
   pressControl,
 } from '../support/appDriver';
 import { buildCustomExercise, getBuiltIn } from '../support/builders';
+import { listCustomExercises } from '../support/libraryDriver';
 import { createTestServices } from '../support/testServices';
 import { failNextCall } from './screenActions';
 import { buildPayloadOf, publishFromSender } from './sharingSupport';
@@ -160,10 +158,8 @@ test('keeps the preview when Retry fails', async () => {
 
 describe('with an own exercise that differs', () => {
   async function listCustomNotes() {
-    const exercises = await listExercises(await getDatabase(services));
-    return exercises
-      .filter(exercise => !exercise.isBuiltIn)
-      .map(exercise => exercise.notes);
+    const exercises = await listCustomExercises(services);
+    return exercises.map(exercise => exercise.notes);
   }
 
   beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFakePhotoStore } from '../../dev/fakes/fakePhotoStore';
-import { listExercises } from '../../src/exercises/repositories/exerciseRepository';
+import { listCustomExercises } from '../../src/exercises/repositories/exerciseRepository';
 import { loadImportPlan } from '../../src/sharing/operations/loadImportPlan';
 import { saveImport } from '../../src/sharing/operations/saveImport';
 import { saveImportRecords } from '../../src/sharing/repositories/importRepository';
@@ -43,7 +43,6 @@ export async function createRecipient(shareApi) {
     database,
     previewCode,
     importCode,
-    listCustomExercises: async () =>
-      (await listExercises(database)).filter(exercise => !exercise.isBuiltIn),
+    listCustomExercises: () => listCustomExercises(database),
   };
 }

@@ -52,3 +52,22 @@ export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
 }
+
+/** SQLite then rejects every write, as it does when the disk is full. */
+export async function setDatabaseReadOnly(services, isReadOnly) {
+  const connection = await services.openSqlConnection();
+  await connection.executeScript(`PRAGMA query_only = ${isReadOnly}`);
+}
+
+/** Opens a wheel field, selects the option with each given label, and confirms. */
+export async function pickFromWheels(fieldName, optionsByWheel) {
+  await pressButton(fieldName);
+  for (const [wheelLabel, optionLabel] of Object.entries(optionsByWheel)) {
+    const wheel = screen.getByLabelText(wheelLabel);
+    const index = wheel.props.items.findIndex(
+      item => item.label === optionLabel,
+    );
+    fireEvent(wheel, 'valueChange', undefined, index);
+  }
+  await pressButton('Done');
+}

@@ -67,3 +67,8 @@ export function buildWorkout(overrides = {}) {
     ...overrides,
   };
 }
+
+/** `localTime`, such as "2027-01-08T18:00", is read in the current time zone. */
+export function toInstant(localTime) {
+  return new Date(localTime).getTime();
+}

@@ -6,6 +6,9 @@ import {
 import { launchApp, pressButton } from './appDriver';
 import { createTestServices } from './testServices';
 
+/** Matches only Jump rope, Double-under and Box jump. */
+export const THREE_MATCHES = { equipment: ['jump-rope', 'box'] };
+
 /** Launches the app and opens the Generate sheet with `criteria` remembered. */
 export async function launchGenerateSheet({
   subscription = 'trial',

@@ -58,9 +58,3 @@ export async function endAndListSets(services) {
   await pressButton('Save');
   return listStoredSets(services);
 }
-
-/** SQLite then rejects every write, as it does when the disk is full. */
-export async function setDatabaseReadOnly(services, isReadOnly) {
-  const connection = await services.openSqlConnection();
-  await connection.executeScript(`PRAGMA query_only = ${isReadOnly}`);
-}

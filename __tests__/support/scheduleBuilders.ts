@@ -7,11 +7,6 @@ export const SUNDAY = 0;
 export const MONDAY = 1;
 export const FRIDAY = 5;
 
-/** `localTime`, such as "2027-01-08T18:00", is read in the current time zone. */
-export function toInstant(localTime) {
-  return new Date(localTime).getTime();
-}
-
 /** Once, at 19:00 on Friday 8 January 2027, with a reminder. */
 export function buildSchedule(overrides = {}) {
   return {

@@ -4,12 +4,8 @@ import {
   findNextOccurrence,
   listSchedulesOnDay,
 } from '../../../src/calendar/utils/occurrences';
-import {
-  buildSchedule,
-  FRIDAY,
-  MONDAY,
-  toInstant,
-} from '../../support/scheduleBuilders';
+import { toInstant } from '../../support/builders';
+import { buildSchedule, FRIDAY, MONDAY } from '../../support/scheduleBuilders';
 
 function listJanuaryDays(overrides) {
   const schedules = [buildSchedule(overrides)];

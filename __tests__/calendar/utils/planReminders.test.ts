@@ -1,10 +1,6 @@
 import { planReminders } from '../../../src/calendar/utils/planReminders';
-import {
-  buildSchedule,
-  FRIDAY,
-  MONDAY,
-  toInstant,
-} from '../../support/scheduleBuilders';
+import { toInstant } from '../../support/builders';
+import { buildSchedule, FRIDAY, MONDAY } from '../../support/scheduleBuilders';
 
 const NOW = toInstant('2027-01-08T18:00');
 const DAILY_FROM_FEBRUARY = { repeat: 'daily', startDate: '2027-02-01' };

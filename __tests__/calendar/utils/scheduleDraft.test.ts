@@ -3,12 +3,8 @@ import {
   createScheduleDraft,
   validateSchedule,
 } from '../../../src/calendar/utils/scheduleDraft';
-import {
-  buildSchedule,
-  FRIDAY,
-  MONDAY,
-  toInstant,
-} from '../../support/scheduleBuilders';
+import { toInstant } from '../../support/builders';
+import { buildSchedule, FRIDAY, MONDAY } from '../../support/scheduleBuilders';
 
 test.each([
   ['2027-01-20', '20:10', '2027-01-20 18:00'],

@@ -2,12 +2,12 @@ import {
   formatOccurrence,
   formatRepeatRule,
 } from '../../../src/calendar/utils/scheduleText';
+import { toInstant } from '../../support/builders';
 import {
   buildSchedule,
   FRIDAY,
   MONDAY,
   SUNDAY,
-  toInstant,
 } from '../../support/scheduleBuilders';
 
 test.each([

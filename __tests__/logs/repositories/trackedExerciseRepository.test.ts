@@ -37,19 +37,26 @@ test('a tracked exercise without logs has no best and no trend', async () => {
   ]);
 });
 
-test('the best spans all sessions, and the trend the latest eight', async () => {
-  for (const [index, weight] of [90, 1, 2, 3, 4, 5, 6, 7, 8].entries()) {
-    await logSession(database, `2027-01-0${index + 1}T18:00`, [
-      { weight: 0.5 },
-      { weight },
-    ]);
-  }
-  expect(await listTrackedSummaries(database, FIRST_PAGE)).toMatchObject([
-    {
-      best: { value: 90, localDate: '2027-01-01' },
-      trend: [1, 2, 3, 4, 5, 6, 7, 8],
-    },
-  ]);
+describe('with nine sessions', () => {
+  let summary;
+
+  beforeEach(async () => {
+    for (const [index, weight] of [90, 1, 2, 3, 4, 5, 6, 7, 8].entries()) {
+      await logSession(database, `2027-01-0${index + 1}T18:00`, [
+        { weight: 0.5 },
+        { weight },
+      ]);
+    }
+    [summary] = await listTrackedSummaries(database, FIRST_PAGE);
+  });
+
+  test('the best spans all of them', () => {
+    expect(summary.best).toMatchObject({ value: 90, localDate: '2027-01-01' });
+  });
+
+  test('the trend spans the latest eight', () => {
+    expect(summary.trend).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+  });
 });
 
 test('suggests untracked exercises, lifts first and stretches last', async () => {

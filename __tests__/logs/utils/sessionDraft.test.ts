@@ -12,12 +12,11 @@ import {
   toSessionDraft,
 } from '../../../src/logs/utils/sessionDraft';
 import { validateDraft } from '../../../src/logs/utils/validateDraft';
-import { getBuiltIn } from '../../support/builders';
+import { getBuiltIn, toInstant } from '../../support/builders';
 import { BENCH_PRESS, logSession } from '../../support/logBuilders';
 import { openTestDatabase } from '../../support/testDatabase';
 
 const PULL_UP = getBuiltIn('pull-up');
-const toInstant = text => new Date(text).getTime();
 const listReps = edited => fromSessionDraft(edited).sets.map(set => set.reps);
 
 let session;
